@@ -1,0 +1,52 @@
+import type { Pack, Region } from '../domain/pack';
+import { createFamilyTermSearch, createPhraseSearch, createWordSearch } from '../domain/search';
+import { memoize } from './memoize';
+import { resolveRegion } from './resolveRegion';
+
+function createLookup<Entry extends { id: string | number }>(
+  entryName: string,
+  listEntries: () => Entry[],
+) {
+  const getIndex = memoize(() => new Map(listEntries().map(entry => [entry.id, entry])));
+  const findEntry = (id: Entry['id']) => getIndex().get(id);
+  const getEntry = (id: Entry['id']): Entry => {
+    const entry = findEntry(id);
+    if (!entry) throw new Error(`Unknown ${entryName} id "${id}"`);
+    return entry;
+  };
+  return { findEntry, getEntry };
+}
+
+/** The pack as one region's learner sees it. Sections and indexes load on first use. */
+export function createCourse(pack: Pack, region: Region) {
+  const { listWords, listExamples, listPhrases, listExercises } = resolveRegion(pack, region);
+  const wordLookup = createLookup('word', listWords);
+  const getExample = createLookup('example', listExamples).getEntry;
+
+  return {
+    units: pack.units,
+    lessons: pack.lessons,
+    listUnitLessons: (unitId: number) => pack.lessons.filter(lesson => lesson.unitId === unitId),
+    listWords,
+    listPhrases,
+    listPhraseCategories: () => pack.phraseCategories,
+    listFamilyTerms: () => pack.familyTerms,
+    listLetters: () => pack.letters,
+
+    getUnit: createLookup('unit', () => pack.units).getEntry,
+    getLesson: createLookup('lesson', () => pack.lessons).getEntry,
+    getExercise: createLookup('exercise', listExercises).getEntry,
+    getWord: wordLookup.getEntry,
+    getExample,
+    getWordOrExample: (id: string) => wordLookup.findEntry(id) ?? getExample(id),
+    getToken: createLookup('token', () => pack.tokens).getEntry,
+    getVerbTable: createLookup('verb table', () => pack.verbTables).getEntry,
+    getPhrase: createLookup('phrase', listPhrases).getEntry,
+
+    getWordSearch: memoize(() => createWordSearch(listWords(), pack.verbTables)),
+    getPhraseSearch: memoize(() => createPhraseSearch(listPhrases())),
+    getFamilyTermSearch: memoize(() => createFamilyTermSearch(pack.familyTerms)),
+  };
+}
+
+export type Course = ReturnType<typeof createCourse>;
