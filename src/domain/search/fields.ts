@@ -91,6 +91,8 @@ export function createFieldMatchers(query: string): FieldMatcher[] {
   const formMatcher = createTextMatcher(query, MatchRank.prefix);
   if (BENGALI_LETTER.test(query)) {
     return [
+      // A word's searchTerms can hold another Bengali spelling.
+      { fieldName: 'english', matcher: headwordMatcher },
       { fieldName: 'headwordScript', matcher: headwordMatcher },
       { fieldName: 'formScript', matcher: formMatcher },
     ];
