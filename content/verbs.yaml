@@ -1,5 +1,5 @@
 # Verb forms that the regular rules do not produce. A form is its script, a space and its
-# romanization. In a [list] of variants, conjugation tables show the first; [] means "no form".
+# romanization. In a [list] of variants, conjugation tables show the first.
 # Persons are ami, tumi, apni, she and tui. tini always takes the apni form.
 
 # An entry gives only what is irregular:
@@ -29,7 +29,6 @@ irregular:
   - verb: দেওয়া dewa
     forms:
       present: { ami: [দিই dii, দেই dei], tumi: দাও dao, she: দেয় dêy }
-      request: { she: [] } # দিক is far more often "direction"
 
   - verb: নেওয়া newa
     forms:
@@ -56,10 +55,6 @@ irregular:
       simplePast: গাই gai
       habitualPast: গাই gai
       future: গাই gai
-
-  - verb: পাওয়া pawa
-    forms:
-      present: { tui: [] } # পাস is far more often the loan "pass"
 
   - verb: বেড়ানো beṛano
     participle: বেড়িয়ে beṛiye
@@ -103,3 +98,17 @@ defective:
         tumi: নও nôo
         apni: নন nôn
         she: নয় nôy
+
+  - verb: নেই nei
+    isNegative: true
+    forms:
+      present: { ami: নেই nei, tumi: নেই nei, apni: নেই nei, she: নেই nei }
+
+# Rare verb forms that are spelled like an everyday word. Sentences never read them as verbs.
+omittedSpellings:
+  - চালাক # clever
+  - দিক # direction
+  - পাক # cooking, twist
+  - পাস # pass
+  - বাজার # market
+  - বেড়াল # cat

@@ -7,6 +7,8 @@ const ENDS_IN_DIPHTHONG = /(?:[aeouô]i|[aeiouô]u|[aô]o)$/;
 const ENDS_IN_CONSONANT_LETTER = /[ক-হ]়?$/;
 /** A pronounced inherent vowel is dropped after a cluster, হ or য়: গল্পের, সপ্তাহে, but ছোটর. */
 const DROPS_INHERENT_VOWEL = /(?:[্ংঃ][ক-হ]|হ|য\u09BC)$/;
+/** মায়ের, গাঁয়ের and ঘিয়ের, but স্ত্রীর and মের. */
+const GLIDE_TAKING_VOWEL_SIGN = /[াি]ঁ?$/;
 
 function endsInVowel({ romanization }: BengaliString): boolean {
   return ENDS_IN_VOWEL_SOUND.test(removeNasalization(romanization));
@@ -36,8 +38,9 @@ export function buildObliqueStem(base: BengaliString): BengaliString | undefined
     if (!DROPS_INHERENT_VOWEL.test(script)) return undefined;
     return createText(`${script}ে`, romanization.replace(/[oô]$/, 'e'));
   }
-  if (endsInDiphthong(base) || isOpenMonosyllable(base)) return appendSuffix(base, ['য়ে', 'ye']);
-  return undefined;
+  const takesGlide =
+    endsInDiphthong(base) || (isOpenMonosyllable(base) && GLIDE_TAKING_VOWEL_SIGN.test(script));
+  return takesGlide ? appendSuffix(base, ['য়ে', 'ye']) : undefined;
 }
 
 export function buildPossessive(base: BengaliString): BengaliString {

@@ -37,7 +37,7 @@ function listDefectiveForms(entry: DefectiveVerb): InflectedForm[] {
 
 /** `verbsSource` is the parsed content/verbs.yaml. */
 export function createMorphology(verbsSource: unknown): Morphology {
-  const { irregular, defective } = parseVerbsSource(verbsSource);
+  const { irregular, defective, omittedSpellings } = parseVerbsSource(verbsSource);
   const buildFullParadigm = (lemma: BengaliString) => {
     const entry = findEntry(irregular, lemma);
     const stems = entry?.prefix ? derivePrefixedStems(lemma, entry.prefix) : deriveStems(lemma);
@@ -48,7 +48,8 @@ export function createMorphology(verbsSource: unknown): Morphology {
     conjugateVerb(lemma) {
       const defectiveVerb = findEntry(defective, lemma);
       if (defectiveVerb) return listDefectiveForms(defectiveVerb);
-      return [...listParadigmForms(buildFullParadigm(lemma)), ...listVerbalNounForms(lemma)];
+      const forms = [...listParadigmForms(buildFullParadigm(lemma)), ...listVerbalNounForms(lemma)];
+      return forms.filter(form => !omittedSpellings.includes(form.script));
     },
 
     buildVerbTable(lemma) {

@@ -12,7 +12,7 @@ import { countSyllables } from './vowels';
 
 const TA: Affix = ['টা', 'ṭa'];
 const TI: Affix = ['টি', 'ṭi'];
-const JON: Affix = ['জন', 'jon'];
+const JON: Affix = ['জন', 'jôn'];
 const KE: Affix = ['কে', 'ke'];
 const RA: Affix = ['রা', 'ra'];
 
@@ -24,7 +24,7 @@ const IRREGULAR_COUNTING_FORMS = new Map<string, Affix[]>([
     [
       ['দুটো', 'duṭo'],
       ['দুটি', 'duṭi'],
-      ['দুজন', 'dujon'],
+      ['দুজন', 'dujôn'],
     ],
   ],
   ['তিন', [['তিনটে', 'tinṭe']]],

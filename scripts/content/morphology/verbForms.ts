@@ -45,7 +45,9 @@ function describeCell(category: FiniteCategory, pronoun: string): Description | 
   const { grammarId, label } = CATEGORY_DESCRIPTIONS[category];
   const isRequest = category === 'request' || category === 'futureRequest';
   if (isRequest && pronoun === 'tini') return undefined;
-  if (isRequest && pronoun === 'she') return { grammarId, label: '“let them” form' };
+  if (isRequest && pronoun === 'she') {
+    return { grammarId: 'third_person_wishes', label: '“let them” form' };
+  }
   const isPoliteRequest = category === 'request' && pronoun === 'apni';
   return {
     grammarId: isPoliteRequest ? 'polite_request' : grammarId,

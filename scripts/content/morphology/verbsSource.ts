@@ -16,7 +16,7 @@ const FormSchema = v.pipe(
   }),
 );
 
-/** One form, or a list of variants. An empty list removes the cell. */
+/** One form, or a list of variants. */
 const VariantsSchema = v.pipe(
   v.union([v.string(), v.array(v.string())]),
   v.transform(variants => [variants].flat()),
@@ -47,6 +47,7 @@ const DefectiveVerbSchema = v.strictObject({
 const VerbsSourceSchema = v.strictObject({
   irregular: v.array(IrregularVerbSchema),
   defective: v.array(DefectiveVerbSchema),
+  omittedSpellings: v.array(v.pipe(v.string(), v.normalize('NFC'))),
 });
 
 export type DefectiveVerb = v.InferOutput<typeof DefectiveVerbSchema>;
