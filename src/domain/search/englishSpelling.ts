@@ -14,32 +14,26 @@ const SPELLING_PAIRS = `
   .split(/\s+/)
   .map(pair => pair.split('/') as [british: string, american: string]);
 
-const AMERICAN_BY_BRITISH = new Map(SPELLING_PAIRS);
-const BRITISH_BY_AMERICAN = new Map(
-  SPELLING_PAIRS.map(([british, american]) => [american, british]),
-);
+// Listing the suffixes keeps mom from applying to "moment".
+const SUFFIXES = ['', ...'s d ed ing er ers a c ful ite ites able hood y'.split(' ')];
 
-// Restricting the suffix keeps mom from applying to "moment".
-const SUFFIX = '(?:s|e?d|ing|ers?|es|a|c|ful|less|ite|able|hood|y)?\\b';
-const BRITISH_WORD = new RegExp(
-  `\\b(?:${[...AMERICAN_BY_BRITISH.keys()].join('|')})(?=${SUFFIX})`,
-  'g',
-);
-const AMERICAN_WORD = new RegExp(
-  `\\b(?:${[...BRITISH_BY_AMERICAN.keys()].join('|')})(?=${SUFFIX})`,
-  'g',
-);
-
-/** `text` must be normalized. */
-export function convertToAmerican(text: string): string {
-  return text
-    .replace(BRITISH_WORD, word => AMERICAN_BY_BRITISH.get(word) ?? word)
-    .replace(/([a-z]{3})is(?=(?:e[sd]?|ing|ations?)\b)/g, '$1iz');
+const COUNTERPART_BY_WORD = new Map<string, string>();
+for (const [british, american] of SPELLING_PAIRS) {
+  for (const suffix of SUFFIXES) {
+    COUNTERPART_BY_WORD.set(british + suffix, american + suffix);
+    COUNTERPART_BY_WORD.set(american + suffix, british + suffix);
+  }
 }
 
-/** `text` must be normalized. */
-export function convertToBritish(text: string): string {
-  return text
-    .replace(AMERICAN_WORD, word => BRITISH_BY_AMERICAN.get(word) ?? word)
-    .replace(/([a-z]{3})iz(?=(?:e[sd]?|ing|ations?)\b)/g, '$1is');
+const ISE_OR_IZE = /^(.{3,}i)([sz])(e[sd]?|ing|ations?)$/;
+
+function respellWord(word: string): string {
+  const match = word.length > 5 ? ISE_OR_IZE.exec(word) : null;
+  const swappedWord = match ? `${match[1]}${match[2] === 's' ? 'z' : 's'}${match[3]}` : word;
+  return COUNTERPART_BY_WORD.get(word) ?? swappedWord;
+}
+
+/** Swaps British and American spellings in normalized `text`. */
+export function respellText(text: string): string {
+  return text.split(' ').map(respellWord).join(' ');
 }

@@ -52,9 +52,13 @@ const STEMS_BY_CONTRACTION = new Map(
 // One short syllable, where a final e distinguishes two words: car and care, hop and hope.
 const SHORT_SYLLABLE = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
 
+const VERB_ENDINGS = ['ing', 'ed'];
+
 function removeVerbEnding(word: string): string {
-  const stem = /^(.*[aeiouy].*)(?:ing|ed)$/.exec(word)?.[1];
-  if (stem === undefined || word.endsWith('eed')) return word;
+  const ending = VERB_ENDINGS.find(suffix => word.endsWith(suffix));
+  if (ending === undefined || word.endsWith('eed')) return word;
+  const stem = word.slice(0, -ending.length);
+  if (!/[aeiouy]/.test(stem)) return word;
   if (stem.length > 3 && /([bdgmnprt])\1$/.test(stem)) return stem.slice(0, -1);
   return SHORT_SYLLABLE.test(stem) ? `${stem}e` : stem;
 }

@@ -1,16 +1,19 @@
 import type { BengaliString } from '../pack';
-import { convertToAmerican, convertToBritish } from './englishSpelling';
+import { respellText } from './englishSpelling';
 import { getStemKeys } from './englishStem';
 import {
   createKeyList,
   createPatternMatcher,
   createTextMatcher,
   createTokenMatcher,
+  getKeys,
   type KeyList,
   type Matcher,
   MatchRank,
+  restrictToPrefix,
+  transformKeyLists,
 } from './keyList';
-import { normalizeLine, normalizeText, removeLatinDiacritics } from './normalize';
+import { normalizeText, removeLatinDiacritics } from './normalize';
 import { createSoundPattern } from './romanization';
 
 /** The texts that find one entry. */
@@ -37,7 +40,9 @@ export const FIELD_NAMES = [
 ] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
 
-export type IndexedDocument = Record<FieldName, KeyList>;
+/** For each field, one key list for each document. */
+export type FieldIndex = Record<FieldName, KeyList[]>;
+
 export interface FieldMatcher {
   fieldName: FieldName;
   matcher: Matcher;
@@ -47,37 +52,49 @@ const LEADING_MARKER = /^(?:to|an?|the) /;
 const BENGALI_LETTER = /[\u0980-\u09ff]/;
 const MIN_SUBSTRING_LENGTH = 3;
 
-function indexScripts(texts: BengaliString[]): KeyList {
-  return normalizeText(createKeyList(texts.map(text => text.script)));
+function indexTexts(textLists: BengaliString[][], property: keyof BengaliString): KeyList[] {
+  const keyLists = textLists.map(texts => createKeyList(texts.map(text => text[property])));
+  return transformKeyLists(keyLists, normalizeText);
 }
 
-function indexRomanizations(texts: BengaliString[]): KeyList {
-  return normalizeText(createKeyList(texts.map(text => text.romanization)));
-}
-
-export function indexDocument(document: SearchDocument): IndexedDocument {
-  const glosses = [...new Set(document.english)].map(text =>
-    removeLatinDiacritics(normalizeLine(text)),
+function indexEnglish(documents: SearchDocument[]) {
+  const glossLists = transformKeyLists(
+    documents.map(document => createKeyList(document.english)),
+    text => removeLatinDiacritics(normalizeText(text)),
+  ).map(keyList => [...new Set(getKeys(keyList))]);
+  const senseLists = glossLists.map(glosses =>
+    glosses.map(gloss => gloss.replace(LEADING_MARKER, '')),
   );
-  const english = glosses.map(gloss => gloss.replace(LEADING_MARKER, ''));
-  const respelled = english
-    .flatMap(gloss => [convertToAmerican(gloss), convertToBritish(gloss)])
-    .filter(gloss => !english.includes(gloss));
-  const headwordRomanization = indexRomanizations(document.headwords);
-  const formRomanization = indexRomanizations(document.inflectedForms);
+  const respelledLists = senseLists.map(senses =>
+    senses.map(respellText).filter(sense => !senses.includes(sense)),
+  );
   return {
-    english: createKeyList(english),
-    englishWithMarker: createKeyList(glosses.filter(gloss => LEADING_MARKER.test(gloss))),
-    englishRespelled: createKeyList(respelled),
-    englishStem: createKeyList([...english, ...respelled].flatMap(getStemKeys)),
-    headwordScript: indexScripts(document.headwords),
+    english: senseLists.map(createKeyList),
+    englishWithMarker: glossLists.map(glosses =>
+      createKeyList(glosses.filter(gloss => LEADING_MARKER.test(gloss))),
+    ),
+    englishRespelled: respelledLists.map(createKeyList),
+    englishStem: senseLists.map((senses, index) =>
+      createKeyList(senses.concat(respelledLists[index] ?? []).flatMap(getStemKeys)),
+    ),
+  };
+}
+
+export function indexDocuments(documents: SearchDocument[]): FieldIndex {
+  const headwords = documents.map(document => document.headwords);
+  const forms = documents.map(document => document.inflectedForms);
+  const headwordRomanization = indexTexts(headwords, 'romanization');
+  const formRomanization = indexTexts(forms, 'romanization');
+  return {
+    ...indexEnglish(documents),
+    headwordScript: indexTexts(headwords, 'script'),
     headwordRomanization,
-    headwordAscii: removeLatinDiacritics(headwordRomanization),
-    headwordSound: headwordRomanization.normalize('NFD'),
-    formScript: indexScripts(document.inflectedForms),
+    headwordAscii: transformKeyLists(headwordRomanization, removeLatinDiacritics),
+    headwordSound: transformKeyLists(headwordRomanization, text => text.normalize('NFD')),
+    formScript: indexTexts(forms, 'script'),
     formRomanization,
-    formAscii: removeLatinDiacritics(formRomanization),
-    formSound: formRomanization.normalize('NFD'),
+    formAscii: transformKeyLists(formRomanization, removeLatinDiacritics),
+    formSound: transformKeyLists(formRomanization, text => text.normalize('NFD')),
   };
 }
 
@@ -118,9 +135,10 @@ export function createFieldMatchers(query: string): FieldMatcher[] {
   }
   const soundPattern = createSoundPattern(asciiQuery);
   if (soundPattern !== null) {
+    const soundMatcher = createPatternMatcher(soundPattern);
     matchers.push(
-      { fieldName: 'headwordSound', matcher: createPatternMatcher(soundPattern, MatchRank.token) },
-      { fieldName: 'formSound', matcher: createPatternMatcher(soundPattern, MatchRank.prefix) },
+      { fieldName: 'headwordSound', matcher: soundMatcher },
+      { fieldName: 'formSound', matcher: restrictToPrefix(soundMatcher) },
     );
   }
   return matchers;

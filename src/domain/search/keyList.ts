@@ -5,13 +5,36 @@
 export type KeyList = string;
 
 /** Lower ranks sort first. */
-export const MatchRank = { exact: 0, prefix: 1, token: 2, substring: 3, none: 4 } as const;
-export type MatchRank = (typeof MatchRank)[keyof typeof MatchRank];
+export enum MatchRank {
+  exact,
+  prefix,
+  token,
+  substring,
+  none,
+}
 
 export type Matcher = (keyList: KeyList) => MatchRank;
 
 export function createKeyList(keys: string[]): KeyList {
   return keys.length === 0 ? '' : `\n ${keys.join(' \n ')} \n`;
+}
+
+export function getKeys(keyList: KeyList): string[] {
+  return keyList
+    .split('\n')
+    .slice(1, -1)
+    .map(line => line.trim());
+}
+
+/**
+ * Applies `transform`, which must keep form feeds, to all `keyLists` in one call. Hermes delegates
+ * Unicode normalization to the platform, so each call has a high fixed cost.
+ */
+export function transformKeyLists(
+  keyLists: KeyList[],
+  transform: (text: string) => string,
+): KeyList[] {
+  return transform(keyLists.join('\f')).split('\f');
 }
 
 /** Matches `text` literally. `worstRank` is the last rank that counts as a match. */
@@ -38,17 +61,22 @@ export function createTokenMatcher(text: string): Matcher {
   };
 }
 
-/** Matches the regular expression `source` from the start of a key, or also of a later token. */
-export function createPatternMatcher(
-  source: string,
-  worstRank: typeof MatchRank.prefix | typeof MatchRank.token,
-): Matcher {
+/** Matches the regular expression `source` from the start of any token. */
+export function createPatternMatcher(source: string): Matcher {
   const exactPattern = new RegExp(`\n ${source} \n`);
   const prefixPattern = new RegExp(`\n ${source}`);
-  const requiredPattern = worstRank === MatchRank.prefix ? prefixPattern : new RegExp(` ${source}`);
+  const tokenPattern = new RegExp(` ${source}`);
   return keyList => {
-    if (!requiredPattern.test(keyList)) return MatchRank.none;
+    if (!tokenPattern.test(keyList)) return MatchRank.none;
     if (exactPattern.test(keyList)) return MatchRank.exact;
     return prefixPattern.test(keyList) ? MatchRank.prefix : MatchRank.token;
+  };
+}
+
+/** Returns `matcher` without its matches that start inside a key. */
+export function restrictToPrefix(matcher: Matcher): Matcher {
+  return keyList => {
+    const rank = matcher(keyList);
+    return rank <= MatchRank.prefix ? rank : MatchRank.none;
   };
 }

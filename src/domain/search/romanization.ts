@@ -9,7 +9,7 @@ const E = `e${CIRCUMFLEX}?`;
 const O = `o${CIRCUMFLEX}?`;
 const OPEN_E = `e${CIRCUMFLEX}`;
 const FLAP = `r${DOT_BELOW}`;
-const SIBILANT = '(?:sh? ?){1,2}';
+const SIBILANT = '(?:sh? ?)+';
 
 const AFTER_VOWEL = '(?<=[aeiou])';
 const AFTER_CONSONANT = '(?<=[b-df-hj-np-tvxz])';
@@ -19,7 +19,7 @@ const SEPARATOR = `${TILDE}?(?: |(?<=[ie])y|(?<=[ou])[wy])?`;
 
 /** Matches `letter` single or doubled, dental or retroflex. */
 function createConsonantPattern(letter: string): string {
-  return `(?:${letter}${DOT_BELOW}? ?){1,2}`;
+  return `(?:${letter}${DOT_BELOW}? ?)+`;
 }
 
 /** Pairs of a typed spelling and the sounds that it can stand for. The first match applies. */
@@ -58,6 +58,7 @@ const SPELLING_RULES: [spelling: string, sounds: string][] = [
   ['u+', 'u'],
 
   ['ck', createConsonantPattern('k')],
+  ['c(?=[aeiou])', 'c?ch(?!h)'],
   ['(?:c+h*){1,2}', 'c?chh?'],
   ['ksh|x', `(?:k?kh|k${SIBILANT})`],
   ['(?:s*sh){1,2}', SIBILANT],

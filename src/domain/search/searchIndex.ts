@@ -2,8 +2,8 @@ import { getContentWords } from './englishStem';
 import {
   createFieldMatchers,
   FIELD_NAMES,
-  indexDocument,
-  type IndexedDocument,
+  type FieldIndex,
+  indexDocuments,
   type SearchDocument,
 } from './fields';
 import { MatchRank } from './keyList';
@@ -15,20 +15,21 @@ const MAX_QUERY_LENGTH = 200;
 /** Scores by entry index. A lower score sorts first. */
 type Scores = Map<number, number>;
 
-function calculateScore(rank: MatchRank, fieldIndex: number): number {
-  return rank * FIELD_NAMES.length + fieldIndex;
+function calculateScore(rank: MatchRank, fieldPriority: number): number {
+  return rank * FIELD_NAMES.length + fieldPriority;
 }
 
 /** Scores each of `entryIndexes` by its best match for `query`, omitting those without one. */
-function scoreEntries(documents: IndexedDocument[], entryIndexes: number[], query: string): Scores {
+function scoreEntries(fields: FieldIndex, entryIndexes: number[], query: string): Scores {
   const scores: Scores = new Map();
   for (const { fieldName, matcher } of createFieldMatchers(query)) {
-    const fieldIndex = FIELD_NAMES.indexOf(fieldName);
+    const keyLists = fields[fieldName];
+    const fieldPriority = FIELD_NAMES.indexOf(fieldName);
     for (const entryIndex of entryIndexes) {
-      const keyList = documents[entryIndex]?.[fieldName];
+      const keyList = keyLists[entryIndex];
       const rank = keyList ? matcher(keyList) : MatchRank.none;
       if (rank === MatchRank.none) continue;
-      const score = calculateScore(rank, fieldIndex);
+      const score = calculateScore(rank, fieldPriority);
       if (score < (scores.get(entryIndex) ?? Infinity)) scores.set(entryIndex, score);
     }
   }
@@ -36,16 +37,12 @@ function scoreEntries(documents: IndexedDocument[], entryIndexes: number[], quer
 }
 
 /** Returns those of `entryIndexes` where each of `words` starts a token, in any order. */
-function filterByWords(
-  documents: IndexedDocument[],
-  entryIndexes: number[],
-  words: string[],
-): number[] {
+function filterByWords(fields: FieldIndex, entryIndexes: number[], words: string[]): number[] {
   const substringScore = calculateScore(MatchRank.substring, 0);
   let matchingIndexes = entryIndexes;
   for (const word of new Set(words)) {
     if (matchingIndexes.length === 0) break;
-    const scores = scoreEntries(documents, matchingIndexes, word);
+    const scores = scoreEntries(fields, matchingIndexes, word);
     matchingIndexes = matchingIndexes.filter(
       index => (scores.get(index) ?? Infinity) < substringScore,
     );
@@ -58,7 +55,7 @@ export function createSearch<Entry>(
   entries: Entry[],
   createDocument: (entry: Entry) => SearchDocument,
 ): (query: string) => Entry[] {
-  const documents = entries.map(entry => indexDocument(createDocument(entry)));
+  const fields = indexDocuments(entries.map(createDocument));
   const entryIndexes = entries.map((_, index) => index);
 
   return rawQuery => {
@@ -68,9 +65,9 @@ export function createSearch<Entry>(
     const query = normalizeLine(trimmedQuery);
     if (query === '') return [];
 
-    const scores = scoreEntries(documents, entryIndexes, query);
+    const scores = scoreEntries(fields, entryIndexes, query);
     if (query.includes(' ')) {
-      for (const entryIndex of filterByWords(documents, entryIndexes, getContentWords(query))) {
+      for (const entryIndex of filterByWords(fields, entryIndexes, getContentWords(query))) {
         if (!scores.has(entryIndex)) scores.set(entryIndex, calculateScore(MatchRank.none, 0));
       }
     }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { VerbTable, Word } from '../../pack';
 import { createWordSearch } from '../index';
