@@ -15,23 +15,25 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null): Bil
     return nativeModule;
   }
 
+  async function getProducts(): Promise<Product[]> {
+    const storeProducts = await requireModule().getProducts(PLAN_IDS);
+    const products = PLANS.flatMap(plan => {
+      const match = storeProducts.find(({ id }) => id === plan.id);
+      return match ? [{ ...plan, displayPrice: match.displayPrice, price: match.price }] : [];
+    });
+    if (products.length === 0) {
+      throw new StoreUnavailable(`Store returned no product for ids ${PLAN_IDS.join(', ')}`);
+    }
+    return products;
+  }
+
   async function getEntitlement(): Promise<StoreEntitlement> {
     const subscriptions = await requireModule().getActiveSubscriptions();
     return toEntitlement(subscriptions.find(({ productId }) => PLAN_IDS.includes(productId)));
   }
 
   return {
-    async getProducts() {
-      const storeProducts = await requireModule().getProducts(PLAN_IDS);
-      const products = PLANS.flatMap(plan => {
-        const match = storeProducts.find(({ id }) => id === plan.id);
-        return match ? [{ ...plan, displayPrice: match.displayPrice, price: match.price }] : [];
-      });
-      if (products.length === 0) {
-        throw new StoreUnavailable(`Store returned no product for ids ${PLAN_IDS.join(', ')}`);
-      }
-      return products;
-    },
+    getProducts,
 
     async purchase(productId) {
       // Play treats the plans as independent products and would charge for both.
@@ -54,7 +56,11 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null): Bil
         const status = await requireModule().syncPurchases();
         if (status === 'cancelled') throw new PurchaseCancelled('Store sign-in was cancelled');
       }
-      return getEntitlement();
+      const entitlement = await getEntitlement();
+      // Offline, both stores answer from a device cache that may predate a renewal. A negative
+      // result therefore counts only if a product request also succeeds.
+      if (!entitlement.isPremium) await getProducts();
+      return entitlement;
     },
 
     async openManagement() {
