@@ -49,10 +49,11 @@ export function trimSilence(samples: Float32Array, thresholdDb: number): Float32
   if (threshold === 0) throw new Error('The audio is silent');
   const isAudible = Array.from(levels, level => level >= threshold);
   const frameLength = countSamples(FRAME_MS);
-  return samples.subarray(
-    isAudible.indexOf(true) * frameLength,
-    (isAudible.lastIndexOf(true) + 1) * frameLength,
-  );
+  const startIndex = isAudible.indexOf(true) * frameLength;
+  let endIndex = (isAudible.lastIndexOf(true) + 1) * frameLength;
+  // Synthetic speech stops abruptly inside the last frame, and the fade-out must cover that sample.
+  while (Math.abs(samples[endIndex - 1] ?? 0) < threshold) endIndex -= 1;
+  return samples.subarray(startIndex, endIndex);
 }
 
 /** Scales the gated RMS to `TARGET_LEVEL_DB`, or less if the peak would pass `PEAK_LIMIT_DB`. */
