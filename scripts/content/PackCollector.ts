@@ -1,10 +1,8 @@
 import type { BengaliString, Example, Region, SpokenText, Token } from '../../src/domain/pack';
-import { type Clip, describeClip } from '../audio/clips';
+import { type Clip, describeClip, type Voice } from '../audio/clips';
 import type { ReportError, SourceLocation } from './errors';
 import { mapRegions, mergeRegions } from './regions';
 import type { CompiledToken, Sentence } from './sentences/SentenceCompiler';
-
-export type Voice = Parameters<typeof describeClip>[1];
 
 /** Collects the clips, tokens and examples that the pack refers to, each once. */
 export class PackCollector {

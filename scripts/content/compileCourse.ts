@@ -7,6 +7,7 @@ import {
   PackSchema,
   type Unit,
 } from '../../src/domain/pack';
+import { findPackErrors } from '../../src/domain/pack/findPackErrors';
 import type { Clip } from '../audio/clips';
 import { compileFamilyTerms, compileLetters, compilePhrases } from './compileReference';
 import { compileWords } from './compileWords';
@@ -65,7 +66,8 @@ function compilePack(context: CompileContext): Pack {
 }
 
 function findOutputErrors(pack: Pack): string[] {
-  const { issues = [] } = v.safeParse(PackSchema, pack);
+  const { issues } = v.safeParse(PackSchema, pack);
+  if (!issues) return findPackErrors(pack);
   return issues.map(issue => `${v.getDotPath(issue)}: ${issue.message}`);
 }
 

@@ -19,13 +19,15 @@ export interface CompileContext {
   reportError: ReportError;
 }
 
+const EMPTY_VERBS_SOURCE = { irregular: [], defective: [], omittedSpellings: [] };
+
 function loadMorphology(verbs: unknown, reportError: ReportError): Morphology {
   try {
-    return createMorphology(verbs);
+    return createMorphology(verbs ?? EMPTY_VERBS_SOURCE);
   } catch (error) {
     const cause = error instanceof Error ? error.message : String(error);
-    reportError({ file: 'verbs.yaml', entry: '' }, cause);
-    return createMorphology({});
+    reportError({ file: 'verbs.yaml', entry: '' }, cause.replace(/\s+/g, ' '));
+    return createMorphology(EMPTY_VERBS_SOURCE);
   }
 }
 

@@ -1,7 +1,7 @@
 import type { DialogueTurn, Exercise } from '../../../src/domain/pack';
+import type { Voice } from '../../audio/clips';
 import { nestLocation } from '../errors';
 import { shuffleIds } from '../hash';
-import type { Voice } from '../PackCollector';
 import { getTurnSentence } from '../sentences/listSentenceSources';
 import type { DialogueSource, TurnSource } from '../source/exerciseSchemas';
 import { type ExerciseContext, requireAll, resolveGradedSentence } from './gradedContent';

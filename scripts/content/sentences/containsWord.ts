@@ -5,8 +5,9 @@ import type { ResolvedToken } from './resolveTokens';
 function occursInOrder(expectedScripts: string[], tokens: ResolvedToken[]): boolean {
   let matchCount = 0;
   for (const { script } of tokens) {
-    if (script.replace(/[ইও]$/, '') === expectedScripts[matchCount]) matchCount += 1;
-    else if (script === expectedScripts[matchCount]) matchCount += 1;
+    const expectedScript = expectedScripts[matchCount];
+    const scriptWithoutClitic = script.replace(/[ইও]$/, '');
+    if (script === expectedScript || scriptWithoutClitic === expectedScript) matchCount += 1;
   }
   return matchCount === expectedScripts.length;
 }

@@ -63,6 +63,6 @@ export function readCourse(contentDirectory: string, reportError: ReportError): 
       .sort((a, b) => a.order - b.order),
     familyTerms: reader.readList(schemas.FamilyTermSchema, 'family-terms.yaml', 'term'),
     letters: reader.readList(schemas.LetterSchema, 'alphabet.yaml', 'letter'),
-    verbs: reader.readYaml('verbs.yaml') ?? {},
+    verbs: reader.readYaml('verbs.yaml'),
   };
 }
