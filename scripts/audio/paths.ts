@@ -1,8 +1,9 @@
 import path from 'node:path';
 
+import { CONTENT_DIRECTORY, GENERATED_DIRECTORY } from '../content/paths';
+
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
-export const CONTENT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content');
 export const SOUND_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/sounds');
 export const VOICE_DIRECTORY = path.join(__dirname, 'voices');
 
@@ -15,5 +16,5 @@ export interface AudioPaths {
 export const PROJECT_AUDIO_PATHS: AudioPaths = {
   audioDirectory: path.join(PROJECT_DIRECTORY, 'assets/audio'),
   recordingDirectory: path.join(CONTENT_DIRECTORY, 'recordings'),
-  clipMapPath: path.join(PROJECT_DIRECTORY, 'src/content/generated/clipMap.ts'),
+  clipMapPath: path.join(GENERATED_DIRECTORY, 'clipMap.ts'),
 };

@@ -1,7 +1,8 @@
 /** `npm run audio:render`: renders missing clips and deletes unused ones. */
 import { compileCourse } from '../content/compileCourse';
+import { CONTENT_DIRECTORY } from '../content/paths';
 import { findClipErrors, writeClipMap } from './clips';
-import { CONTENT_DIRECTORY, PROJECT_AUDIO_PATHS } from './paths';
+import { PROJECT_AUDIO_PATHS } from './paths';
 import { deleteUnusedClips, renderClips } from './renderClips';
 
 function printProgress(renderedCount: number, totalCount: number): void {

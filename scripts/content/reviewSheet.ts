@@ -2,8 +2,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { CONTENT_DIRECTORY } from '../audio/paths';
 import { compileCourse } from './compileCourse';
+import { CONTENT_DIRECTORY } from './paths';
 import { buildReviewSheets } from './reviewSheets/buildReviewSheets';
 import { FONT_FILE } from './reviewSheets/page';
 
