@@ -1,0 +1,2 @@
+entries:
+  - { script: কাঁচা, romanization: kãcha, english: 'unripe, raw', partOfSpeech: adjective }
