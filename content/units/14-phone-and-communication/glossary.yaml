@@ -1,0 +1,2 @@
+entries:
+  - { script: শেখানো, romanization: shekhano, english: to teach (a skill), partOfSpeech: verb }
