@@ -1,0 +1,2 @@
+forms:
+  - { word: gorom, script: গরমে, romanization: gôrome, english: in the heat, grammar: locative }
