@@ -1,0 +1,2 @@
+forms:
+  - { word: ektu, script: একটুখানি, romanization: ekṭukhani, english: just a tiny bit }
