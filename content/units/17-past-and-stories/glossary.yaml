@@ -1,0 +1,2 @@
+entries:
+  - { script: ওড়ানো, romanization: oṛano, english: to fly (something), partOfSpeech: verb }
