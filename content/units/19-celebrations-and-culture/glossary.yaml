@@ -1,0 +1,2 @@
+entries:
+  - { script: প্রাণ, romanization: pran, english: 'life, soul', partOfSpeech: noun }
