@@ -95,7 +95,7 @@ grammar:
   - { id: polite_request, title: Polite requests }
   - { id: objective, title: Objective -ke }
   - { id: future, title: Future }
-  - { id: classifier, title: Classifiers -ṭa and -jon }
+  - { id: classifier, title: Classifiers -ṭa and -jôn }
   - { id: infinitive, title: Infinitive -te }
   - { id: familiar_request, title: Familiar requests }
   - { id: existential_negation, title: Absence with nei }
