@@ -1,4 +1,4 @@
-import type { Pack, Region } from '../domain/pack';
+import type { Letter, Pack, Region } from '../domain/pack';
 import { createFamilyTermSearch, createPhraseSearch, createWordSearch } from '../domain/search';
 import { memoize } from './memoize';
 import { resolveRegion } from './resolveRegion';
@@ -28,10 +28,12 @@ export function createCourse(pack: Pack, region: Region) {
     lessons: pack.lessons,
     listUnitLessons: (unitId: number) => pack.lessons.filter(lesson => lesson.unitId === unitId),
     listWords,
-    listPhrases,
+    listCategoryPhrases: (categoryId: string) =>
+      listPhrases().filter(phrase => phrase.categoryId === categoryId),
     listPhraseCategories: () => pack.phraseCategories,
     listFamilyTerms: () => pack.familyTerms,
-    listLetters: () => pack.letters,
+    listGroupLetters: (group: Letter['group']) =>
+      pack.letters.filter(letter => letter.group === group),
 
     getUnit: createLookup('unit', () => pack.units).getEntry,
     getLesson: createLookup('lesson', () => pack.lessons).getEntry,
@@ -41,6 +43,7 @@ export function createCourse(pack: Pack, region: Region) {
     getWordOrExample: (id: string) => wordLookup.findEntry(id) ?? getExample(id),
     getToken: createLookup('token', () => pack.tokens).getEntry,
     getVerbTable: createLookup('verb table', () => pack.verbTables).getEntry,
+    getPhraseCategory: createLookup('phrase category', () => pack.phraseCategories).getEntry,
     getPhrase: createLookup('phrase', listPhrases).getEntry,
 
     getWordSearch: memoize(() => createWordSearch(listWords(), pack.verbTables)),

@@ -14,7 +14,10 @@ export function splitTokens(text: string) {
 /** Replaces the token at `tokenIndex` and keeps its punctuation. */
 export function replaceToken(text: string, tokenIndex: number, replacement: string): string {
   return splitTokens(text)
-    .map((token, index) => token.prefix + (index === tokenIndex ? replacement : token.text) + token.suffix)
+    .map(
+      (token, index) =>
+        token.prefix + (index === tokenIndex ? replacement : token.text) + token.suffix,
+    )
     .join(' ');
 }
 

@@ -16,7 +16,10 @@ export type SpokenText = v.InferOutput<typeof SpokenTextSchema>;
 
 /** Returns `entries` plus a `regionalVariant` that holds the same fields for the other region. */
 export function withRegionalVariant<Entries extends v.ObjectEntries>(entries: Entries) {
-  return { ...entries, regionalVariant: v.optional(v.object({ ...entries, region: RegionSchema })) };
+  return {
+    ...entries,
+    regionalVariant: v.optional(v.object({ ...entries, region: RegionSchema })),
+  };
 }
 
 /** One written word of a sentence, without punctuation. */

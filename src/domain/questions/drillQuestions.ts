@@ -39,7 +39,11 @@ function buildReadingQuestions(pool: Utterance[], count: number, getRandom: Rand
 }
 
 /** Asks how some of `letters` are read, then how some of their words are. */
-export function buildDrillQuestions(letters: Letter[], lookup: PackLookup, getRandom: RandomSource) {
+export function buildDrillQuestions(
+  letters: Letter[],
+  lookup: PackLookup,
+  getRandom: RandomSource,
+) {
   const wordIds = [...new Set(letters.map(letter => letter.wordId))];
   const words = wordIds.map(wordId => toUtterance(lookup.getWord(wordId)));
   return [
