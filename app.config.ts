@@ -7,6 +7,7 @@ const APPLICATION_ID = 'app.ektu.bengali';
 const BUILD_NUMBER = 1;
 const LIGHT_BACKGROUND = '#F4EFE3';
 const DARK_BACKGROUND = '#0E0D10';
+const ICON_BACKGROUND = '#1D4D44';
 const ACCENT = '#C58B1B';
 const MONOCHROME_ICON = './assets/images/monochrome-icon.png';
 
@@ -61,7 +62,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: MONOCHROME_ICON,
-      backgroundColor: LIGHT_BACKGROUND,
+      backgroundColor: ICON_BACKGROUND,
     },
     allowBackup: false,
     blockedPermissions: [

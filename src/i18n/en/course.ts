@@ -1,0 +1,103 @@
+export const course = {
+  common: {
+    back: 'Back',
+    close: 'Close',
+    continue: 'Continue',
+    start: 'Start',
+    done: 'Done',
+    retry: 'Try again',
+    premium: 'Premium',
+    upgrade: 'Upgrade',
+    unit: 'Unit {{order}}',
+    clearSearch: 'Clear search',
+    showRomanization: 'Show romanization',
+  },
+  tabs: {
+    Learn: 'Learn',
+    Words: 'Words',
+    Review: 'Review',
+    dueLabel: 'Review, {{dueWordCount}} due',
+  },
+  audio: {
+    play: 'Play {{text}}',
+    playSlowly: 'Play {{text}} slowly',
+    hiddenText: 'audio',
+    rate: '{{rate}}×',
+  },
+  regions: {
+    bangladesh: {
+      name: 'Bangladesh',
+      description: 'As in Dhaka, where water is pani',
+      sample: 'পানি',
+    },
+    westBengal: {
+      name: 'West Bengal',
+      description: 'As in Kolkata, where water is jôl',
+      sample: 'জল',
+    },
+  },
+  onboarding: {
+    monogram: 'এ',
+    meaning: 'Ektu means “a little”',
+    title: 'Bengali, a little every day.',
+    learn: '{{lessonCount}} short lessons, from hello to real conversations.',
+    words: 'Hear any word and see when people use it.',
+    review: 'The words you miss come back until they stick.',
+    privacy: 'No account. Works offline.',
+    getStarted: 'Get started',
+    preferencesTitle: 'Make it yours',
+    preferencesHint: 'You can change both later in Settings.',
+    goals: {
+      minutes5: 'About one lesson a day.',
+      minutes10: 'About two lessons a day, or one and a review.',
+      minutes15: 'About three lessons a day, with time to review.',
+    },
+    regionHint: 'It’s one language. A few everyday words differ, and the dictionary shows both.',
+    finish: 'Start learning',
+  },
+  learn: {
+    dayStreak: 'day streak',
+    minutesToday: 'of {{goalMinutes}} min today',
+    weekdays: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
+    dayPracticed: '{{dayName}}, practiced',
+    dayNotPracticed: '{{dayName}}, not practiced',
+    upNext: 'Up next · Lesson {{unitOrder}}.{{lessonOrder}}',
+    unlock: 'Unlock',
+    courseComplete: 'Course complete',
+    keepFresh: 'Now keep it fresh',
+    openReview: 'Go to review',
+    unitLabel: 'Unit {{order}}, {{title}}, {{completedCount}} of {{lessonCount}} lessons',
+  },
+  unit: {
+    progress: '{{completedCount}} of {{lessonCount}} lessons',
+    lessonLabel: 'Lesson {{order}}, {{title}}, {{description}}',
+    available: '{{wordCount}} new words · about {{minutes}} min',
+    attempted: 'Try again · best {{bestScore}}%',
+    completed: 'Completed · best {{bestScore}}%',
+    locked: 'Locked · finish lesson {{unitOrder}}.{{lessonOrder}} first',
+    next: 'On to unit {{order}}',
+  },
+  faults: {
+    readError: {
+      title: 'Your progress didn’t load',
+      message: 'The phone’s storage couldn’t be read just now. Nothing has been changed or erased.',
+    },
+    newerFormat: {
+      title: 'Update Ektu to continue',
+      message:
+        'Your progress was saved by a newer version of the app. It is safe, and will open once you update.',
+    },
+    crash: {
+      title: 'Something went wrong',
+      message: 'This screen stopped working. Your saved progress is safe.',
+    },
+    writeFailed: {
+      title: 'Progress isn’t saved yet',
+      message: 'Your phone may be out of space. Free some up, and Ektu will save by itself.',
+    },
+    recovered: {
+      title: 'Some saved data was damaged',
+      message: 'Ektu kept everything it could read. A few results or settings may be missing.',
+    },
+  },
+} as const;
