@@ -4,12 +4,21 @@ const { defineConfig } = require('eslint/config');
 const TEST_FILES = ['**/__tests__/**', 'src/test-utils/**'];
 
 // Each layer may import only the layers after it.
-const LAYERS = [['core'], ['components'], ['hooks'], ['stores'], ['services', 'content'], ['domain']];
+const LAYERS = [
+  ['core'],
+  ['components'],
+  ['hooks'],
+  ['stores'],
+  ['services', 'content'],
+  ['domain'],
+];
 const toPath = layer => `./src/${layer}`;
 const layerZones = [
   ...LAYERS.slice(1).map((layers, index) => ({
     target: layers.map(toPath),
-    from: LAYERS.slice(0, index + 1).flat().map(toPath),
+    from: LAYERS.slice(0, index + 1)
+      .flat()
+      .map(toPath),
   })),
   { target: ['theme', 'i18n'].map(toPath), from: LAYERS.flat().map(toPath) },
   { target: toPath('domain'), from: ['theme', 'i18n'].map(toPath) },
@@ -40,7 +49,9 @@ const restrictedSyntax = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '**/.expo/', 'src/content/generated/', 'test-results/', 'ios/', 'android/'] },
+  {
+    ignores: ['dist/', '**/.expo/', 'src/content/generated/', 'test-results/', 'ios/', 'android/'],
+  },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { writeLicenses } from '../release/writeLicenses';
 import { compileCourse } from './compileCourse';
 import { compileRelease } from './compileRelease';
 import { type ContentError, printErrors } from './errors';
@@ -27,6 +28,7 @@ function buildPack(): ContentError[] {
   const { pack, clips, errors } = compileRelease();
   if (errors.length > 0) return errors;
   writeBundledPack(pack, clips);
+  writeLicenses();
   console.log(
     `Built ${pack.lessons.length} lessons, ${pack.words.length} words, ${pack.exercises.length} exercises and ${clips.length} clips`,
   );

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { gradeChoice } from '../../domain/questions/grading';
+import type { FillBlankQuestion } from '../../domain/questions/types';
+import { replaceToken, splitTokens } from '../../domain/sentences';
+import { t } from '../../i18n';
+import { createStyles } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { BENGALI_LANGUAGE, BengaliText } from '../ui/BengaliText';
+import { Romanization } from '../ui/Romanization';
+import { CheckButton } from './CheckButton';
+import { describeMeaning } from './describeMeaning';
+import { ExerciseLayout } from './ExerciseLayout';
+import { findWrongOption, OptionList } from './OptionList';
+import { PromptCard } from './PromptCard';
+import type { ExerciseProps } from './types';
+
+const GAP_TEXT = '_____';
+
+export function FillBlankExercise(props: ExerciseProps<FillBlankQuestion>) {
+  const { question, result, onSubmit, onContinue } = props;
+  const { subject, gapIndex, options } = question;
+  const styles = useStyles();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const selectedOption = selectedIndex === null ? undefined : options[selectedIndex];
+  const wrongOption = findWrongOption(question, selectedIndex);
+
+  return (
+    <ExerciseLayout
+      title={t('exercises.fillBlank.title')}
+      actions={
+        <CheckButton
+          answer={selectedIndex}
+          onCheck={index => onSubmit(gradeChoice(question, index))}
+        />
+      }
+      feedback={
+        result && {
+          outcome: result.outcome,
+          answers: [subject],
+          highlightedIndex: gapIndex,
+          explanation: wrongOption && describeMeaning(wrongOption),
+        }
+      }
+      onContinue={onContinue}
+    >
+      <PromptCard>
+        <View
+          accessible
+          accessibilityLanguage={BENGALI_LANGUAGE}
+          aria-label={replaceToken(
+            subject.script,
+            gapIndex,
+            selectedOption?.script ?? t('exercises.fillBlank.gap'),
+          )}
+          style={styles.sentence}
+        >
+          {splitTokens(subject.script).map(({ prefix, text, suffix }, index) =>
+            index === gapIndex ? (
+              <View key={index} style={styles.gapToken}>
+                <View style={styles.gap}>
+                  <BengaliText color="accentForeground" isCentered style={styles.script}>
+                    {selectedOption?.script ?? ' '}
+                  </BengaliText>
+                </View>
+                <BengaliText style={styles.script}>{suffix}</BengaliText>
+              </View>
+            ) : (
+              <BengaliText key={index} style={styles.script}>
+                {prefix + text + suffix}
+              </BengaliText>
+            ),
+          )}
+        </View>
+        <Romanization isCentered>
+          {replaceToken(subject.romanization, gapIndex, selectedOption?.romanization ?? GAP_TEXT)}
+        </Romanization>
+        <AppText color="foregroundSecondary" isCentered>
+          {subject.english}
+        </AppText>
+      </PromptCard>
+      <OptionList
+        options={options}
+        language="bengali"
+        answerIndex={question.answerIndex}
+        selectedIndex={selectedIndex}
+        isGraded={result !== undefined}
+        onSelect={setSelectedIndex}
+      />
+    </ExerciseLayout>
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  sentence: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8 },
+  script: { fontSize: 27, lineHeight: 42 },
+  gapToken: { flexDirection: 'row', gap: 2 },
+  gap: {
+    minWidth: 92,
+    paddingHorizontal: 8,
+    borderTopLeftRadius: 8,
+    borderTopRightRadius: 8,
+    borderBottomWidth: 2,
+    borderColor: palette.accentForeground,
+    backgroundColor: palette.accentContainer,
+  },
+}));

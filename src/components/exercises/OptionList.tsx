@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ChoiceQuestion, Tile } from '../../domain/questions/types';
+import { AnswerOption, type OptionState } from './AnswerOption';
+
+interface OptionListProps {
+  options: Tile[];
+  language: ChoiceQuestion['optionLanguage'];
+  answerIndex: number;
+  selectedIndex: number | null;
+  isGraded: boolean;
+  onSelect: (index: number) => void;
+}
+
+export function OptionList(props: OptionListProps) {
+  const { options, language, answerIndex, selectedIndex, isGraded, onSelect } = props;
+
+  const getOptionState = (index: number): OptionState => {
+    if (isGraded && index === answerIndex) return 'correct';
+    if (index !== selectedIndex) return 'neutral';
+    return isGraded ? 'wrong' : 'selected';
+  };
+
+  return (
+    <View role="radiogroup" style={styles.list}>
+      {options.map((option, index) => (
+        <AnswerOption
+          key={index}
+          option={option}
+          language={language}
+          number={index + 1}
+          state={getOptionState(index)}
+          isChecked={index === selectedIndex}
+          isDisabled={isGraded}
+          onPress={() => onSelect(index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Returns the selected option when it is not the answer. */
+export function findWrongOption<Option>(
+  { options, answerIndex }: { options: Option[]; answerIndex: number },
+  selectedIndex: number | null,
+): Option | undefined {
+  return selectedIndex === null || selectedIndex === answerIndex
+    ? undefined
+    : options[selectedIndex];
+}
+
+const styles = StyleSheet.create({ list: { gap: 9, marginTop: 4 } });

@@ -1,0 +1,43 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { t } from '../../i18n';
+import { LinkRow } from './SettingsRow';
+
+interface ReminderTimeRowProps {
+  /** HH:mm */
+  time: string;
+  onChange: (time: string) => void;
+}
+
+export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // A fixed date without a daylight saving change, on which every time of day exists.
+  const date = new Date(`2001-01-15T${time}:00`);
+
+  return (
+    <>
+      <LinkRow
+        label={t('settings.reminderTime')}
+        value={date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}
+        onPress={() => setIsPickerOpen(!isPickerOpen)}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          testID="reminder-time-picker"
+          mode="time"
+          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+          value={date}
+          onDismiss={() => setIsPickerOpen(false)}
+          onValueChange={(_, selectedDate) => {
+            // Android's dialog closes with the choice; the iOS spinner stays open in the list.
+            if (Platform.OS === 'android') setIsPickerOpen(false);
+            onChange(lightFormat(selectedDate, 'HH:mm'));
+          }}
+        />
+      )}
+    </>
+  );
+}

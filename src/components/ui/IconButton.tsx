@@ -1,0 +1,31 @@
+import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
+import { FlatPressable } from './FlatPressable';
+import { Icon, type IconName } from './Icon';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+export function IconButton({ icon, label, onPress }: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <FlatPressable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={22} />
+    </FlatPressable>
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.cardBackground,
+  },
+}));

@@ -1,0 +1,68 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_STYLE, createStyles, GAP, SCREEN_MARGIN, usePalette } from '../../theme';
+import { CornerAlpona } from './Alpona';
+
+interface ScreenProps extends ViewProps {
+  backdrop?: 'plain' | 'gradient' | 'alpona';
+}
+
+/** The page background, padded below the status bar. */
+export function Screen({ backdrop = 'gradient', children, ...viewProps }: ScreenProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]} {...viewProps}>
+      {backdrop !== 'plain' && (
+        <LinearGradient
+          colors={[palette.headerBackground, palette.screenBackground]}
+          style={styles.gradient}
+        />
+      )}
+      {backdrop === 'alpona' && <CornerAlpona size={230} />}
+      {children}
+    </View>
+  );
+}
+
+/** Returns the padding that keeps content clear of the home indicator. */
+export function useBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom + 4, SCREEN_MARGIN);
+}
+
+interface ScreenBodyProps extends ScrollViewProps {
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** The screen's scrolling column. */
+export function ScreenBody({ footer, contentContainerStyle, ...scrollProps }: ScreenBodyProps) {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[
+          styles.column,
+          { paddingBottom: footer ? GAP : paddingBottom },
+          contentContainerStyle,
+        ]}
+        {...scrollProps}
+      />
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+    </>
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.screenBackground },
+  gradient: { position: 'absolute', top: 0, right: 0, left: 0, height: 240 },
+  column: { ...COLUMN_STYLE, flexGrow: 1, gap: GAP },
+  footer: { ...COLUMN_STYLE, paddingTop: 8, gap: 8 },
+}));

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '../../theme';
+import { AppText } from './AppText';
+import { FlatPressable } from './FlatPressable';
+
+interface TextButtonProps {
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+export function TextButton({ label, onPress, isDisabled = false }: TextButtonProps) {
+  return (
+    <FlatPressable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
+      <AppText
+        variant="emphasis"
+        color={isDisabled ? 'foregroundSecondary' : 'accentForeground'}
+        isCentered
+      >
+        {label}
+      </AppText>
+    </FlatPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12, justifyContent: 'center' },
+});

@@ -1,0 +1,109 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Word } from '../../domain/pack';
+import { isUnitAccessible } from '../../domain/unlocking';
+import { useAppNavigation } from '../../hooks/useNavigation';
+import { useCourse, useSelectorOutsideSession } from '../../hooks/useStore';
+import { t } from '../../i18n';
+import { selectIsPremium } from '../../stores/selectors';
+import { COLUMN_STYLE } from '../../theme';
+import { Badge } from '../ui/Badge';
+import { ChipSelector } from '../ui/ChipSelector';
+import { RowList } from '../ui/RowList';
+import { SearchField } from '../ui/SearchField';
+import { StatusMessage } from '../ui/StatusMessage';
+import { TextButton } from '../ui/TextButton';
+import { WordRow } from './WordRow';
+
+const DictionaryRow = memo(function DictionaryRow({ word }: { word: Word }) {
+  const navigation = useAppNavigation();
+  const unit = useCourse().getUnit(word.unitId);
+  const isAccessible = isUnitAccessible(unit, useSelectorOutsideSession(selectIsPremium));
+  const variant = word.regionalVariant;
+  return (
+    <WordRow
+      word={word}
+      caption={
+        variant &&
+        t('words.variantCaption', {
+          english: word.english,
+          romanization: variant.romanization,
+          region: t(`regions.${variant.region}.name`),
+        })
+      }
+      accessory={
+        !isAccessible && (
+          <Badge label={t('common.premium')} icon="lock-closed" color="accentForeground" />
+        )
+      }
+      onPress={() => navigation.navigate('WordDetail', { wordId: word.id })}
+    />
+  );
+});
+
+const UnitFilter = memo(function UnitFilter(props: {
+  unitId: number | null;
+  onSelect: (unitId: number | null) => void;
+}) {
+  const course = useCourse();
+  const getLabel = (unitId: number | null) => {
+    if (unitId === null) return t('words.allUnits');
+    const { order, shortTitle } = course.getUnit(unitId);
+    return `${order} ${shortTitle}`;
+  };
+  return (
+    <ChipSelector
+      label={t('words.unitFilter')}
+      values={[null, ...course.units.map(unit => unit.id)]}
+      selectedValue={props.unitId}
+      getLabel={getLabel}
+      onSelect={props.onSelect}
+    />
+  );
+});
+
+const renderWord = ({ item }: { item: Word }) => <DictionaryRow word={item} />;
+
+export function DictionarySection() {
+  const course = useCourse();
+  const [query, setQuery] = useState('');
+  const [unitId, setUnitId] = useState<number | null>(null);
+
+  const words = useMemo(() => {
+    const matches = query === '' ? course.listWords() : course.getWordSearch()(query);
+    return unitId === null ? matches : matches.filter(word => word.unitId === unitId);
+  }, [course, query, unitId]);
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField
+          label={t('words.searchLabel')}
+          placeholder={t('words.searchPlaceholder')}
+          query={query}
+          onChangeQuery={setQuery}
+          // Builds the index while the keyboard opens, ahead of the first keystroke.
+          onFocus={course.getWordSearch}
+        />
+        <UnitFilter unitId={unitId} onSelect={setUnitId} />
+      </View>
+      {words.length > 0 ? (
+        <RowList data={words} renderItem={renderWord} scrollResetKey={`${unitId} ${query}`} />
+      ) : (
+        <StatusMessage
+          isCompact
+          icon="search"
+          title={t('words.noMatch')}
+          message={t(unitId === null ? 'words.noMatchHint' : 'words.noMatchInUnit')}
+        >
+          {unitId !== null && (
+            <TextButton label={t('words.searchAllUnits')} onPress={() => setUnitId(null)} />
+          )}
+        </StatusMessage>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { ...COLUMN_STYLE, gap: 10, paddingBottom: 4 } });

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Utterance } from '../../domain/questions/types';
+import { GAP } from '../../theme';
+import { AudioButton } from '../ui/AudioButton';
+import { BengaliText } from '../ui/BengaliText';
+import { FlatPressable } from '../ui/FlatPressable';
+import { NoteText } from '../ui/NoteText';
+import { Romanization } from '../ui/Romanization';
+
+interface WordRowProps {
+  word: Utterance;
+  /** Replaces the word's English. May mark romanization with asterisks. */
+  caption?: string;
+  accessory?: ReactNode;
+  onPress?: () => void;
+}
+
+export function WordRow({ word, caption, accessory, onPress }: WordRowProps) {
+  const content = (
+    <>
+      <View style={styles.text}>
+        <View style={styles.headword}>
+          <BengaliText style={styles.script}>{word.script}</BengaliText>
+          <Romanization isRevealed={onPress ? false : undefined}>{word.romanization}</Romanization>
+        </View>
+        <NoteText variant="caption" color="foregroundSecondary">
+          {caption ?? word.english}
+        </NoteText>
+      </View>
+      {accessory}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <FlatPressable onPress={onPress} style={styles.content}>
+          {content}
+        </FlatPressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      <AudioButton text={word} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingVertical: 9,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  headword: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+  script: { flexShrink: 1 },
+});

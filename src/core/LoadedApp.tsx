@@ -1,0 +1,28 @@
+import { useLayoutEffect } from 'react';
+
+import { useServices } from '../hooks/useServices';
+import { useAppDispatch, useSetting } from '../hooks/useStore';
+import { discardSession } from '../stores/sessionProgress';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootNavigator } from './RootNavigator';
+import { StorageNotices } from './StorageNotices';
+import { ThemeProvider } from './ThemeProvider';
+import { useLifecycle } from './useLifecycle';
+
+export function LoadedApp() {
+  const dispatch = useAppDispatch();
+  const { setNativeTheme } = useServices();
+  const theme = useSetting('theme');
+  useLayoutEffect(() => setNativeTheme(theme), [setNativeTheme, theme]);
+  useLifecycle();
+
+  return (
+    <ThemeProvider theme={theme}>
+      <StorageNotices>
+        <ErrorBoundary onError={() => dispatch(discardSession())}>
+          <RootNavigator />
+        </ErrorBoundary>
+      </StorageNotices>
+    </ThemeProvider>
+  );
+}
