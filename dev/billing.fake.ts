@@ -21,6 +21,7 @@ export interface FakeBilling extends Billing {
   approvePendingPurchase(): void;
   /** Seeds an existing purchase without notifying subscribers. */
   grantSubscription(productId: string): void;
+  clearSubscription(): void;
   readonly signInPromptCount: number;
 }
 
@@ -109,6 +110,10 @@ export function createFakeBilling(getNow: () => Date): FakeBilling {
     },
 
     grantSubscription,
+
+    clearSubscription() {
+      subscription = null;
+    },
 
     get signInPromptCount() {
       return signInPromptCount;
