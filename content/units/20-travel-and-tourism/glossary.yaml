@@ -1,0 +1,2 @@
+entries:
+  - { script: ধান, romanization: dhan, english: 'paddy, rice in the field', partOfSpeech: noun }
