@@ -1,0 +1,63 @@
+entries:
+  - { script: ১১২, romanization: êk-êk-dui, english: '112' }
+  - { script: ৯৯৯, romanization: nôy-nôy-nôy, english: '999' }
+  - { script: অল্প, romanization: ôlpo, english: a little, partOfSpeech: adjective }
+  - { script: আটা, romanization: aṭa, english: whole-wheat flour, partOfSpeech: noun }
+  - { script: ইনহেলার, romanization: inhelar, english: inhaler, partOfSpeech: noun }
+  - { script: এটিএম, romanization: eṭiem, english: ATM, partOfSpeech: noun }
+  - { script: ওআরএস, romanization: oares, english: oral rehydration salts, partOfSpeech: noun }
+  - { script: কাঁকড়া, romanization: kãkṛa, english: crab, partOfSpeech: noun }
+  - { script: কাছাকাছি, romanization: kachhakachhi, english: nearby, partOfSpeech: adverb }
+  - { script: কাজু, romanization: kaju, english: cashew, partOfSpeech: noun }
+  - { script: কামড়েছে, romanization: kamṛechhe, english: has bitten }
+  - { script: গম, romanization: gôm, english: wheat, partOfSpeech: noun }
+  - { script: গর্ভবতী, romanization: gôrbhoboti, english: pregnant, partOfSpeech: adjective }
+  - { script: ঘটেছে, romanization: ghoṭechhe, english: has happened }
+  - { script: ঘি, romanization: ghi, english: ghee, partOfSpeech: noun }
+  - { script: চিনাবাদাম, romanization: chinabadam, english: peanut, partOfSpeech: noun }
+  - { script: ছানা, romanization: chhana, english: curd cheese, partOfSpeech: noun }
+  - { script: জলাতঙ্ক, romanization: jôlatôngko, english: rabies, partOfSpeech: noun }
+  - { script: জাতীয়, romanization: jatiyo, english: 'of the type, national', partOfSpeech: adjective }
+  - { script: ঝিনুক, romanization: jhinuk, english: 'clam, mussel, oyster', partOfSpeech: noun }
+  - { script: ঝোল, romanization: jhol, english: thin curry sauce, partOfSpeech: noun }
+  - { script: টান, romanization: ṭan, english: 'pull, fit of wheezing', partOfSpeech: noun }
+  - { script: টিকা, romanization: ṭika, english: vaccine, partOfSpeech: noun }
+  - { script: ডায়াবেটিস, romanization: ḍayabeṭis, english: diabetes, partOfSpeech: noun }
+  - { script: ড্রাইভার, romanization: ḍraibhar, english: driver, partOfSpeech: noun }
+  - { script: থামান, romanization: thaman, english: stop (a vehicle) }
+  - { script: দমকল, romanization: dômkôl, english: fire department, partOfSpeech: noun }
+  - { script: দরদাম, romanization: dôrdam, english: bargaining, partOfSpeech: noun }
+  - { script: ধীরে, romanization: dhire, english: slowly, partOfSpeech: adverb }
+  - { script: পনির, romanization: ponir, english: 'paneer, cheese', partOfSpeech: noun }
+  - { script: পাতলা, romanization: patla, english: 'thin, watery', partOfSpeech: adjective }
+  - { script: পায়খানা, romanization: paykhana, english: 'stool, toilet', partOfSpeech: noun }
+  - { script: পেনিসিলিন, romanization: penisilin, english: penicillin, partOfSpeech: noun }
+  - { script: পেস্তা, romanization: pesta, english: pistachio, partOfSpeech: noun }
+  - { script: প্যাক, romanization: pêk, english: pack }
+  - { script: প্যাকেট, romanization: pêkeṭ, english: packet, partOfSpeech: noun }
+  - { script: প্ল্যাটফর্ম, romanization: plêṭfôrm, english: platform, partOfSpeech: noun }
+  - { script: ফায়ার সার্ভিস, romanization: fayar sarbhis, english: fire department, partOfSpeech: noun }
+  - { script: বরফ, romanization: bôrof, english: ice, partOfSpeech: noun }
+  - { script: মদ, romanization: môd, english: alcohol, partOfSpeech: noun }
+  - { script: ময়দা, romanization: môyda, english: white flour, partOfSpeech: noun }
+  - { script: মাখন, romanization: makhon, english: butter, partOfSpeech: noun }
+  - { script: মারাত্মক, romanization: marattok, english: 'severe, life-threatening', partOfSpeech: adjective }
+  - { script: মিটার, romanization: miṭar, english: meter, partOfSpeech: noun }
+  - { script: ম্যাপ, romanization: mêp, english: map, partOfSpeech: noun }
+  - { script: রসিদ, romanization: roshid, english: receipt, partOfSpeech: noun }
+  - { script: রিঅ্যাকশন, romanization: riêkshon, english: reaction, partOfSpeech: noun }
+  - { script: রেল, romanization: rel, english: railway, partOfSpeech: noun }
+  - { script: শামুক, romanization: shamuk, english: snail, partOfSpeech: noun }
+  - { script: শুয়োর, romanization: shuyor, english: pig, partOfSpeech: noun }
+  - { script: শূকর, romanization: shukor, english: pig, partOfSpeech: noun }
+  - { script: শোনাবেন, romanization: shonaben, english: will let (someone) hear }
+  - { script: সংখ্যা, romanization: shôngkha, english: number, partOfSpeech: noun }
+  - { script: সরিষা, romanization: shorisha, english: mustard, partOfSpeech: noun }
+  - { script: সর্ষে, romanization: shorshe, english: mustard, partOfSpeech: noun }
+  - { script: সিল, romanization: sil, english: seal, partOfSpeech: noun }
+  - { script: সুগার, romanization: shugar, english: blood sugar, partOfSpeech: noun }
+  - { script: সুজি, romanization: shuji, english: semolina, partOfSpeech: noun }
+  - { script: স্ট্যান্ড, romanization: sṭênḍ, english: 'stand, stop', partOfSpeech: noun }
+  - { script: স্যালাইন, romanization: sêlain, english: 'saline, rehydration salts', partOfSpeech: noun }
+  - { script: হাঁপানি, romanization: hãpani, english: asthma, partOfSpeech: noun }
+  - { script: হালাল, romanization: halal, english: halal, partOfSpeech: adjective }
