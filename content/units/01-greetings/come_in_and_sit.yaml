@@ -74,7 +74,7 @@ words:
     partOfSpeech: adverb
     forms:
       - { script: এখানেও, romanization: ekhaneo, english: here too }
-      - { script: এখান, romanization: ekhan, english: here (before থেকে), grammar: locative }
+      - { script: এখান, romanization: ekhan, english: here (in “from here”), grammar: locative }
       - { script: এখানকার, romanization: ekhankar, english: of this place, grammar: possessive }
       - { script: এখানেই, romanization: ekhanei, english: right here, grammar: emphatic }
     usageNote: It goes before the verb and covers both “here” and “to here.” Its partner is *okhane*, “there,” just as *eṭa* pairs with *oṭa*.
@@ -104,7 +104,7 @@ words:
     english: again
     partOfSpeech: adverb
     usageNote: 'Put it before the verb to have something repeated: *abar bolun*. On its own, *abar?* is a surprised “again?”'
-    culturalNote: Guests are seen off with *abar ashben*, “come again.” Shops and restaurants paint the same words by the exit.
+    culturalNote: Guests are seen off with *abar ashben*, “come again.” Shops and restaurants often put the same words on a sign or a receipt.
     examples:
       - id: come_in_and_sit_please_come_again
         script: আবার আসুন।

@@ -143,10 +143,10 @@ exercises:
     words: [tahole, kal]
     optionLanguage: bengali
     distractors:
-      - script: তাহলে এখন আসুন।
-        english: In that case, please come now. (polite)
-      - script: তাহলে এখানে বসুন।
-        english: In that case, please sit here. (polite)
+      - script: তাহলে এখন বলুন।
+        english: In that case, please say it now. (polite)
+      - script: তাহলে এখানে আসুন।
+        english: In that case, please come here. (polite)
       - script: তাহলে আবার বলুন।
         english: In that case, please say it again. (polite)
   - type: sentenceBuilding
@@ -156,11 +156,11 @@ exercises:
     spareTiles: [আছেন, গরম]
   - type: sentenceBuilding
     sentence:
-      script: আবার দেখা হবে।
-      english: See you again.
+      script: ধন্যবাদ, আবার দেখা হবে।
+      english: Thank you, see you again.
     words: [abar, dekha_hobe]
     placedTileCount: 1
-    spareTiles: [কাল, আছে]
+    spareTiles: [এখন, আছে]
   - type: dialogue
     setting: After tea with Rina’s mother
     turns:

@@ -63,7 +63,7 @@ words:
       - { script: আমাদের, romanization: amader, english: 'our, us', grammar: plural_pronouns }
       - { script: আমিই, romanization: amii, english: I myself, grammar: emphatic }
     usageNote: Follow it with your name to introduce yourself. When there is a verb, the ending already shows who is speaking, so *ami* is often left out.
-    culturalNote: Men and women speak of themselves in exactly the same words. Unlike Hindi, Bengali never changes a pronoun or a verb for gender.
+    culturalNote: Men and women speak of themselves in exactly the same words. Bengali never changes a pronoun or a verb for gender.
     examples:
       - script: আমি স্যাম।
         english: I’m Sam.
@@ -80,7 +80,7 @@ words:
       - { script: আপনার, romanization: apnar, english: your (polite), grammar: possessive }
       - { script: আপনারও, romanization: apnaro, english: yours too (polite), grammar: possessive }
       - { script: আপনাকে, romanization: apnake, english: to you (polite), grammar: objective }
-      - { script: আপনাকেও, romanization: apnakeo, english: to you too (polite), grammar: inclusive }
+      - { script: আপনাকেও, romanization: apnakeo, english: to you too (polite), grammar: objective }
       - { script: আপনারা, romanization: apnara, english: 'you (polite, plural)', grammar: plural_pronouns }
       - { script: আপনাদের, romanization: apnader, english: 'your, to you (polite, plural)', grammar: plural_pronouns }
     usageNote: 'Its verbs end in *-n*, as in *achhen*. On its own with a rising voice, *apni?* hands a question back: “and you?”'
@@ -110,13 +110,13 @@ words:
     partOfSpeech: verb
     searchTerms: [there is, am, is, are]
     forms:
-      - { script: আছি, romanization: achhi, english: I am }
-      - { script: আছেন, romanization: achhen, english: you are (polite) }
+      - { script: আছি, romanization: achhi, english: 'I am, we are' }
+      - { script: আছেন, romanization: achhen, english: 'you are, he or she is (polite)' }
       - { script: আছ, romanization: achho, english: you are (familiar), grammar: tumi }
-      - { script: ছিলাম, romanization: chhilam, english: I was, grammar: simple_past }
+      - { script: ছিলাম, romanization: chhilam, english: 'I was, we were', grammar: simple_past }
       - { script: ছিলে, romanization: chhile, english: you were (familiar), grammar: simple_past }
       - { script: ছিল, romanization: chhilo, english: 'he, she or it was', grammar: simple_past }
-      - { script: ছিলেন, romanization: chhilen, english: you were (polite), grammar: simple_past }
+      - { script: ছিলেন, romanization: chhilen, english: 'you were, he or she was (polite)', grammar: simple_past }
     usageNote: Use *achhi* for yourself, *achhen* for polite “you” and *achhe* for things. It tells how or where someone is, or that something is there, but never who someone is.
     culturalNote: Asked how they are, people sometimes just say *achhi*, “I’m here.” It is a wry way to say that life is going on as usual.
     examples:
@@ -190,8 +190,8 @@ exercises:
         script: ওয়ালাইকুম আসসালাম। আমি স্যাম।
         english: Hello to you too. I’m Sam.
         distractors:
-          - script: ধন্যবাদ, আমি ভালো আছি।
-            english: Thank you, I’m fine.
+          - script: ধন্যবাদ। আমি স্যাম।
+            english: Thank you. I’m Sam.
       - speaker: salma
         script: স্যাম! আমি সালমা। কেমন আছেন?
         english: Sam! I’m Salma. How are you?

@@ -71,7 +71,7 @@ words:
     romanization: cha
     english: tea
     partOfSpeech: noun
-    usageNote: It usually comes with milk and sugar already in it. For black tea, ask for *lal cha*, “red tea,” or in Kolkata *likar cha*.
+    usageNote: It usually comes with milk and sugar already in it. For black tea, ask for *lal cha*, “red tea,” also called *rông cha* in Bangladesh and *likar cha* in Kolkata.
     culturalNote: Sylhet and Darjeeling both grow tea, and almost any visit includes a cup. Street stalls pour it into little glasses or, in Kolkata, clay cups.
     examples:
       - id: whats_this_is_this_tea
@@ -176,8 +176,8 @@ exercises:
     setting: Rina brings in a tray
     turns:
       - speaker: rina
-        script: এটা আপনার চা।
-        english: This is your tea.
+        script: এই নিন, আপনার চা।
+        english: Here you are, your tea.
       - intent: Thank her and ask what the other thing is
         word: ota
         script: ধন্যবাদ। ওটা কী?

@@ -23,7 +23,7 @@ words:
     romanization: na
     english: no, not
     partOfSpeech: particle
-    usageNote: At the start of a sentence it means “no.” After a verb it means “not,” as in *jani na*, “I don’t know.”
+    usageNote: 'At the start of a sentence it means “no.” After a verb it means “not,” as in *jani na*, “I don’t know,” but after a request it coaxes: *boshun na*, “do sit down.”'
     culturalNote: 'A single flat *na* can sound abrupt when you turn down an offer. People soften it by doubling it with a smile: *na, na*.'
     examples:
       - id: yes_and_no_no_im_mita
@@ -37,7 +37,7 @@ words:
     english: yes-or-no question marker
     partOfSpeech: particle
     usageNote: Keep it light and unstressed, usually right after the subject. It never opens a sentence the way “do” or “are” does in English.
-    culturalNote: In relaxed talk people often skip it and let a rising voice ask the question. You will hear it more when they are checking something with a stranger.
+    culturalNote: In relaxed talk people often skip it and let a rising voice ask the question. Keep it in while you are learning, and nobody will take your question for a statement.
     examples:
       - id: yes_and_no_are_you_rina
         script: আপনি কি রিনা?
@@ -108,7 +108,7 @@ words:
       - id: yes_and_no_is_everything_all_right
         script: সব ঠিক?
         english: Is everything all right?
-      - script: আপনি মিতা, ঠিক?
+      - script: আপনি মিতা, ঠিক তো?
         english: You’re Mita, right? (polite)
 sentences:
   - id: yes_and_no_im_fine_too
@@ -164,8 +164,8 @@ exercises:
         script: জি, আমি স্যাম।
         english: Yes, I’m Sam.
         distractors:
-          - script: না, আমি অমিত।
-            english: No, I’m Amit.
+          - script: না, আপনি স্যাম।
+            english: No, you’re Sam. (polite)
       - speaker: tanvir
         script: আমি তানভীর। রাস্তায় খুব জ্যাম! সব ঠিক?
         english: I’m Tanvir. The traffic is terrible! Is everything all right?
