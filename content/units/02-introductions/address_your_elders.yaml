@@ -91,7 +91,7 @@ words:
     usageNote: Hold the double b for a beat. Families that say *amma* usually say *abba*, and those that say *ammu* say *abbu*.
     culturalNote: Some people call their father *apni* all their lives, while others say *tumi*. It depends on the household, and plenty of Muslim families say *baba* as well.
     examples:
-      - script: আব্বা বাড়িতে@bari আছেন।
+      - script: আব্বা <বাসায়|বাড়িতে@bari> আছেন।
         english: Dad is at home.
       - id: address_your_elders_my_dads_name_is_karim
         script: আমার আব্বার নাম করিম।

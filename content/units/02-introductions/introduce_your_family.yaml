@@ -24,7 +24,7 @@ words:
     romanization: stri
     english: wife
     partOfSpeech: noun
-    usageNote: Begin with a plain s, not sh. This is the respectful word, while *bou* is the homely one used among family and friends.
+    usageNote: Begin with a plain s, not sh. This is the respectful word, while *bou* is the informal one used among family and friends.
     culturalNote: 'People rarely call a friend’s wife by her name alone. She is treated as a brother’s wife: *bhabi* among Muslims and *boudi* among Hindus.'
     examples:
       - id: introduce_your_family_my_wifes_name_is_mita
@@ -37,7 +37,7 @@ words:
     romanization: chhele
     english: son, boy
     partOfSpeech: noun
-    usageNote: 'After a possessive it means “son,” and otherwise “boy.” Join it to *meye* for “children”: *chhele-meye*.'
+    usageNote: 'After *amar* or a parent’s name it means “son,” and otherwise “boy.” Join it to *meye* for “children”: *chhele-meye*.'
     culturalNote: A man can be called a *chhele* well into his thirties. When a marriage is being discussed, *chhele ki kôre?* asks what the groom does for a living.
     examples:
       - id: introduce_your_family_our_son_is_very_young
@@ -152,7 +152,7 @@ exercises:
     placedTileCount: 1
     spareTiles: [মেয়ে, বড়]
   - type: dialogue
-    setting: A colleague brings her family to the office picnic
+    setting: A colleague brings her family to an office picnic in Kolkata
     turns:
       - speaker: colleague
         script: স্যাম, ইনি আমার স্বামী।
@@ -172,8 +172,8 @@ exercises:
         script: সবাই কানাডায় থাকে।
         english: They all live in Canada.
         distractors:
-          - script: আমরা সবাই ঢাকায় থাকি।
-            english: We all live in Dhaka.
+          - script: আমার বোন কানাডায় থাকে।
+            english: My sister lives in Canada.
       - speaker: colleague
         script: তাহলে এখানে আমরাই আপনার পরিবার!
         english: Then we’re your family here!

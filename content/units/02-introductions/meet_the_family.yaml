@@ -65,7 +65,7 @@ words:
     romanization: bon
     english: sister
     partOfSpeech: noun
-    usageNote: Say it with the o of “bone,” since *bôn* means “forest.” On its own it often suggests a younger sister.
+    usageNote: On its own it often suggests a younger sister, so say *bôṛo bon* for an older one. “Sister’s” is *boner*.
     culturalNote: At the Hindu festival of Bhai Phonta, a sister marks her brother’s forehead with sandalwood paste and wishes him a long life. Sweets and presents follow.
     examples:
       - script: আমার বোন আছে।
@@ -79,7 +79,7 @@ words:
     partOfSpeech: adjective
     searchTerms: [large]
     usageNote: With things it means “big,” and with relatives “older,” whatever their height. The *ṛ* is a quick flap of the curled tongue.
-    culturalNote: Birth order decides what siblings call each other, so people soon ask who is *bôṛo*. Even a year’s difference earns a title in place of a bare name.
+    culturalNote: Birth order decides what siblings call each other, so people soon ask who is *bôṛo*. Even a year’s difference can earn a title in place of a bare name.
     examples:
       - id: meet_the_family_rina_is_my_older_sister
         script: রিনা আমার বড় বোন।

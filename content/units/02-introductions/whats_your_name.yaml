@@ -172,8 +172,8 @@ exercises:
         script: আমার নাম স্যাম। আমি রিনার বন্ধু।
         english: My name is Sam. I’m Rina’s friend.
         distractors:
-          - script: ওনার নাম করিম। উনি রিনার বাবা।
-            english: His name is Karim. He is Rina’s father. (polite)
+          - script: ওনার নাম স্যাম। উনি রিনার বন্ধু।
+            english: That person’s name is Sam. That’s Rina’s friend. (polite)
       - speaker: amit
         script: আচ্ছা, আপনি স্যাম! আসুন, বসুন।
         english: Ah, you’re Sam! Come in, have a seat.

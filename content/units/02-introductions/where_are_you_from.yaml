@@ -4,7 +4,7 @@ goal: Say where you are from and where you live.
 grammar: [locative, present]
 tip:
   title: “In” is an ending, not a word.
-  text: Add *-e* after a consonant (*lônḍone*), *-y* after a (*ḍhakay*) and *-te* after other vowels (*baṛite*). The verb comes last and ends in *-i* for “I” or *-en* for polite “you.” So *kothay thaken?*, “where do you live?”, is answered with *ḍhakay thaki*.
+  text: Add *-e* after a consonant (*lônḍone*), *-y* after the vowel *a* (*ḍhakay*) and *-te* after other vowels (*baṛite*). The verb comes last and ends in *-i* for “I” or *-en* for *apni* and *uni*. So *kothay thaken?*, “where do you live?”, is answered with *ḍhakay thaki*.
 words:
   - id: bari
     script: বাড়ি
@@ -12,7 +12,7 @@ words:
     english: home, house
     partOfSpeech: noun
     usageNote: “At home” is *baṛite*. The question *apnar baṛi kothay?*, literally “where is your home?”, is the usual way to ask where someone is from.
-    culturalNote: In Bangladesh, your *baṛi* is your family’s home village or district, and the city apartment you live in is your *basha*. In Kolkata, *baṛi* covers both.
+    culturalNote: In Bangladesh, your *baṛi* often means your family’s home village or district, and the city apartment you live in is your *basha*. In Kolkata, *baṛi* covers both.
     examples:
       - script: আপনার বাড়ি@bari কোথায়?
         english: Where are you from? (polite)
@@ -25,7 +25,7 @@ words:
     english: where
     partOfSpeech: adverb
     forms:
-      - { script: কোথা, romanization: kotha, english: where (before থেকে) }
+      - { script: কোথা, romanization: kotha, english: where (in “from where”) }
     usageNote: Put it just before the verb, or last when there is none. It asks both “where” and “where to.”
     culturalNote: Phone calls often open with *apni kothay?* instead of “how are you?” With city traffic, where you are is the more urgent news.
     examples:
@@ -88,7 +88,7 @@ words:
   - id: to
     script: তো
     romanization: to
-    english: of course, you know
+    english: you know, right? (adds emphasis)
     partOfSpeech: particle
     usageNote: 'It follows the word it highlights and is never stressed. At the end of a question, it shows that you hope for a yes: *bhalo achhen to?*'
     culturalNote: Conversation is full of it, because it treats a fact as something you both already share. A sentence without it is still correct, just a little less warm.
@@ -149,8 +149,8 @@ exercises:
         english: Please come to the house. (polite)
   - type: sentenceBuilding
     sentence:
-      script: আমার বন্ধু কলকাতায় থাকেন।
-      english: My friend lives in Kolkata. (polite)
+      script: আমার বাবা কলকাতায় থাকেন।
+      english: My father lives in Kolkata.
     words: [thaka]
     placedTileCount: 1
     spareTiles: [থাকি, কলকাতার]
