@@ -181,5 +181,5 @@ exercises:
           - script: আমার জন্য গরম <পানি|জল> দিন@dewa।
             english: Hot water for me, please. (polite)
       - speaker: rina
-        script: এই গরমে চা? তুমি তো বাঙালি!
+        script: এই গরমে চা? তুমি তো একদম বাঙালি!
         english: Tea in this heat? You’re a true Bengali!

@@ -20,7 +20,7 @@ words:
       - { script: দুটোয়, romanization: duṭoy, english: at two o’clock, grammar: clock_time }
       - { script: দুটোর, romanization: duṭor, english: of the two }
       - { script: দুটোই, romanization: duṭoi, english: both, grammar: emphatic }
-    usageNote: Say *duṭo* for two things and *dujôn* for two people. In Bangladesh you will also hear *duiṭa*.
+    usageNote: Say *duṭo* for two things, or *duiṭa* as many do in Bangladesh, and *dujôn* for two people. Before a measure it often shortens, especially in West Bengal, to *du*.
     culturalNote: “Two” can be a modest way to say “a little.” A host who asks you to stay for *duṭo bhat* means a whole meal.
     examples:
       - script: দুটো মিষ্টি দিন@dewa।
@@ -36,7 +36,7 @@ words:
     forms:
       - { script: তিনটে, romanization: tinṭe, english: three (things) }
       - { script: তিনটেয়, romanization: tinṭey, english: at three o’clock, grammar: clock_time }
-    usageNote: Three things are *tinṭa* in Bangladesh and *tinṭe* in West Bengal. Touch your teeth for the first t, because *ṭin* is a tin.
+    usageNote: Three things are *tinṭa* in Bangladesh and *tinṭe* in West Bengal. Touch your teeth for the first t, because *ṭin* is a tin can.
     culturalNote: To seal a promise, children say *tin shotti*, “three truths,” much like “cross my heart.”
     examples:
       - id: count_to_five_three_cups_of_tea_please
@@ -131,7 +131,7 @@ exercises:
     distractors:
       - script: চার কাপ চা দিন@dewa।
         english: Four cups of tea, please. (polite)
-      - script: দুই কাপ চা দিন@dewa।
+      - script: <দুই|দু> কাপ চা দিন@dewa।
         english: Two cups of tea, please. (polite)
       - script: তিন কাপ দুধ দিন@dewa।
         english: Three cups of milk, please. (polite)
@@ -163,7 +163,7 @@ exercises:
     distractors: [<কয়টা|কটা>, কোথায়]
   - type: sentenceBuilding
     sentence:
-      script: আরও দুই কাপ চা দিন@dewa।
+      script: আরও <দুই|দু> কাপ চা দিন@dewa।
       english: Two more cups of tea, please. (polite)
     words: [aro, dui]
     placedTileCount: 2
@@ -182,7 +182,7 @@ exercises:
           - script: শুধু <চারটা|চারটে> দিন@dewa।
             english: Just four, please. (polite)
       - speaker: shopkeeper
-        script: শুধু <তিনটা|তিনটে>? বাড়িতে@bari <কয়জন|কজন>?
+        script: মাত্র <তিনটা|তিনটে>? <বাসায়|বাড়িতে@bari> <কয়জন|কজন>?
         english: Only three? How many people are at home?
       - intent: Admit there are five, and ask for two more
         word: aro

@@ -4,14 +4,13 @@ goal: Accept food and praise the meal.
 grammar: [future]
 tip:
   title: The future has a b in it.
-  text: 'End the verb in *-bo* for “I,” *-ben* for *apni* and *-be* for *tumi*. That is how food is offered and accepted: *machh khaben?* (“will you have fish?”) and *hễ, khabo* (“yes, I will”). Afterward, praise the cook with the set phrase *darun hoyechhe*, “it turned out great.”'
+  text: 'End the verb in *-bo* for “I,” *-ben* for *apni* or *uni*, and *-be* for *tumi* or *o*. That is how food is offered and accepted: *machh khaben?* (“will you have fish?”) and *hễ, khabo* (“yes, I will”). Afterward, praise the cook with the set phrase *darun hoyechhe*, “it turned out great.”'
 words:
   - id: khawa
     script: খাওয়া
     romanization: khawa
-    english: to eat
+    english: to eat, to drink
     partOfSpeech: verb
-    searchTerms: [drink]
     usageNote: In everyday speech you “eat” drinks too, so tea and water take this verb. Offer with *khaben?* and accept with *khabo*.
     culturalNote: Meals are eaten with the fingers of the right hand, washed just before and after. Keep your left hand clean for the glass and the serving spoon.
     examples:
@@ -151,7 +150,7 @@ exercises:
     sentence: sit_down_to_eat_a_little_more_rice_please
     words: [bhat]
     placedTileCount: 1
-    spareTiles: [ডাল, খাব]
+    spareTiles: [ডাল, নিন]
   - type: dialogue
     setting: Lunch with Rina’s parents
     turns:
@@ -184,4 +183,4 @@ exercises:
         sentence: sit_down_to_eat_but_this_is_a_lot_of
         distractors:
           - script: এটা তো গরম ভাত!
-            english: But this rice is hot!
+            english: But this is hot rice!

@@ -29,7 +29,7 @@ words:
     examples:
       - id: whats_new_where_are_you_going_to_go
         script: তুমি কোথায় যাবে?
-        english: Where are you going to go? (familiar)
+        english: Where will you go? (familiar)
       - script: আমি এখন বাড়ি@bari যাব।
         english: I’m going home now.
   - id: chola
@@ -39,6 +39,9 @@ words:
     partOfSpeech: verb
     synonyms: [jawa]
     searchTerms: [let’s go]
+    forms:
+      - { script: চলো, romanization: chôlo, english: 'let’s go, come along (familiar)' }
+      - { script: চলুন, romanization: cholun, english: 'let’s go, please go (polite)' }
     usageNote: Say *chôlo* to a friend and *cholun* to an elder for “let’s go.” The future *cholbe* means “that will do.”
     culturalNote: Asked how life is, many people answer *cholchhe*, “it’s going along.” It is the Bengali “can’t complain.”
     examples:
@@ -173,7 +176,7 @@ exercises:
           - script: ভালো। তোমার নাম কী?
             english: Fine. What’s your name? (familiar)
       - speaker: tanvir
-        script: আজ ক্রিকেট খেলা আছে। আমার <সাথে|সঙ্গে> দেখতে যাবে?
+        script: আজ ক্রিকেট খেলা@glossary আছে। আমার <সাথে|সঙ্গে> দেখতে যাবে?
         english: There’s a cricket match today. Will you come and watch it with me?
       - intent: Agree and say “let’s go”
         word: chola
