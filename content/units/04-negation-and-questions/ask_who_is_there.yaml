@@ -14,7 +14,7 @@ words:
     searchTerms: [nobody]
     forms:
       - { script: কারও, romanization: karo, english: someone’s }
-      - { script: কাউকে, romanization: kauke, english: to someone }
+      - { script: কাউকে, romanization: kauke, english: 'anyone, someone (as an object)' }
     usageNote: 'With *na* or *nei* it means “nobody.” As an object it changes to *kauke*: *kauke chini na*, “I don’t know anyone.”'
     culturalNote: At an open door or an unattended shop, people call out *keu achhen?* rather than walk in.
     examples:
@@ -70,11 +70,11 @@ words:
     english: there (in sight)
     partOfSpeech: adverb
     forms:
-      - { script: ওখান, romanization: okhan, english: there (before থেকে) }
+      - { script: ওখান, romanization: okhan, english: there (before theke) }
       - { script: ওখানকার, romanization: okhankar, english: of that place }
       - { script: ওখানেই, romanization: okhanei, english: right there }
     usageNote: It pairs with *ekhane*, “here,” as *oṭa* does with *eṭa*. Before *theke* it shortens to *okhan*.
-    culturalNote: '*apnader okhane*, “over where you are,” is how people ask about life and weather in your home country.'
+    culturalNote: 'It stretches to distant places too: people ask about life and weather *apnader okhane*, “over where you are,” meaning your home country.'
     examples:
       - script: ওখানে বসুন।
         english: Please sit over there.
@@ -174,16 +174,16 @@ exercises:
       - speaker: mita
         script: আমি তো আছি! আর ওখানে আমার মেয়ে তুলি@name।
         english: Well, I’m here! And over there is my daughter, Tuli.
-      - intent: Ask who that man is
-        word: lok
+      - intent: Ask politely who the man over there is
+        word: okhane
         sentence:
-          script: আর ওই লোকটা কে?
-          english: And who is that man?
+          script: আর ওখানে উনি কে?
+          english: And who is that over there?
         distractors:
-          - script: আর ওই বাচ্চাটা কে?
-            english: And who is that child?
+          - script: আর ওখানে ওটা কী?
+            english: And what is that over there?
           - script: আর ওই ব্যাগটা কার?
             english: And whose is that bag?
       - speaker: mita
-        script: মিষ্টির কাছে? ও অমিত, আমার স্বামী!
-        english: Next to the sweets? That’s Amit, my husband!
+        script: মিষ্টির কাছে? উনি বাবার বন্ধু। সবসময় ওখানেই থাকেন!
+        english: Next to the sweets? That’s a friend of Dad’s. He’s always right there!

@@ -161,7 +161,7 @@ exercises:
           - script: আজ কাজ নেই, তাই আসব।
             english: I have no work today, so I’ll come.
       - speaker: rina
-        script: তাহলে কবে আসবে? মা রোজ জিজ্ঞেস করে@kôre!
+        script: তাহলে কবে আসবে? মা রোজ জিজ্ঞেস করেন!
         english: Then when will you come? Mom asks every day!
       - intent: Offer tomorrow and ask what time to come
         word: kokhon

@@ -106,7 +106,7 @@ words:
       - script: অন্য কিছু খাবেন?
         english: Would you like to eat something else? (polite)
 exercises:
-  - { type: listening, word: beg, distractors: [boi, kap, taka] }
+  - { type: listening, word: bhul, distractors: [boi, khobor, kaj] }
   - { type: flashcard, word: noy_is_not }
   - { type: multipleChoice, word: boi, optionLanguage: bengali, distractors: [beg, bari, bhai] }
   - { type: matching, words: [bhul, kon, oi, onno] }
@@ -171,7 +171,7 @@ exercises:
         word: beg
         sentence:
           script: হ্যাঁ, ওটাই আমার ব্যাগ।
-          english: Yes, that’s the one that’s my bag.
+          english: Yes, that one is my bag.
         distractors:
           - script: না, ওটা অন্য ব্যাগ।
             english: No, that’s a different bag.

@@ -37,7 +37,7 @@ words:
   - id: naki
     script: নাকি
     romanization: naki
-    english: or (in questions)
+    english: or (in questions), is it so?
     partOfSpeech: conjunction
     usageNote: 'Put it between the choices in a question. At the end of a sentence it checks a guess: *bêsto naki?*, “busy, are you?”'
     culturalNote: It also flags gossip. *o naki jabe* means “I hear she’s going,” and leaves the speaker blameless if she isn’t.
@@ -74,16 +74,16 @@ words:
   - id: beshi
     script: বেশি
     romanization: beshi
-    english: too much, more
+    english: much, more, too much
     partOfSpeech: adjective
     synonyms: [ar, aro, onek]
     usageNote: 'Context decides between “more” and “too much.” With a negative it means “not much”: *beshi shômoy nei*.'
     culturalNote: Say *beshi na*, “not much,” before the serving spoon lands, since hosts tend to give more than you ask for.
     examples:
-      - script: বেশি ভাত দেবেন না।
+      - id: decline_politely_not_much_rice
+        script: বেশি ভাত দেবেন না।
         english: Please don’t give me too much rice.
-      - id: decline_politely_not_much_time
-        script: আমার বেশি সময় নেই।
+      - script: আমার বেশি সময় নেই।
         english: I don’t have much time.
   - id: koto
     script: কত
@@ -100,7 +100,7 @@ words:
       - script: এখানে কত লোক!
         english: What a lot of people there are here!
 exercises:
-  - { type: listening, word: kofi, distractors: [cha, dudh, chini] }
+  - { type: listening, word: shotti, distractors: [abar, ekhon, pore] }
   - { type: flashcard, word: laga }
   - { type: matching, words: [dorkar, naki, shotti, beshi, koto] }
   - type: multipleChoice
@@ -135,16 +135,16 @@ exercises:
     gap: নেই
     distractors: [নই, নন]
   - type: sentenceBuilding
-    sentence: decline_politely_not_much_time
+    sentence: decline_politely_not_much_rice
     words: [beshi]
     placedTileCount: 1
-    spareTiles: [আমি, কত]
+    spareTiles: [দেব, কত]
   - type: sentenceBuilding
     sentence:
       script: আমার এক কাপ কফি লাগবে।
       english: I need a cup of coffee.
     words: [laga, kofi]
-    placedTileCount: 1
+    placedTileCount: 2
     spareTiles: [লাগব]
   - type: dialogue
     setting: The end of lunch at Salma’s table

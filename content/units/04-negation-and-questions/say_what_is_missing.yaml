@@ -97,7 +97,7 @@ words:
     partOfSpeech: postposition
     synonyms: [shathe]
     forms:
-      - { script: কাছ, romanization: kachh, english: someone’s side (before থেকে) }
+      - { script: কাছ, romanization: kachh, english: someone’s side (before theke) }
       - { script: কাছেই, romanization: kachhei, english: close by, grammar: emphatic }
     usageNote: It follows a possessive. *amar kachhe* is “on me” or “in my keeping,” while *baṛir kachhe* is “near the house.”
     culturalNote: 'Visits to a person go “to their side”: children run *mayer kachhe*, to their mother, and patients go *ḍaktarer kachhe*, to the doctor.'
@@ -126,7 +126,7 @@ exercises:
     distractors:
       - say_what_is_missing_no_milk
       - script: বাড়িতে সব আছে।
-        english: There’s everything in the house.
+        english: We have everything in the house.
       - script: বাড়িতে মিষ্টি আছে।
         english: There are sweets in the house.
   - type: fillBlank
@@ -135,7 +135,7 @@ exercises:
       english: There’s sugar, but there’s no milk.
     words: [nei]
     gap: নেই
-    distractors: [আছি, আছেন]
+    distractors: [আছে, আছেন]
   - type: fillBlank
     sentence:
       script: রিনার কাছে টাকা আছে।

@@ -63,8 +63,8 @@ words:
     usageNote: It lists options when either will do. To make someone choose between them, ask with *naki*.
     culturalNote: Signs and official forms often prefer the longer *ôthoba*, but in conversation *ba* is enough.
     examples:
-      - script: চা বা কফি, কিছু একটা দিন@dewa।
-        english: Tea or coffee, just give me something.
+      - script: রিনা বা তানভীরকে বলুন।
+        english: Please tell Rina or Tanvir.
       - script: আমি আজ বা কাল যাব।
         english: I’ll go today or tomorrow.
   - id: ebong
