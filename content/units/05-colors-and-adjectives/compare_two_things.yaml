@@ -31,8 +31,8 @@ words:
       - id: compare_two_things_which_best
         script: কোনটা সবচেয়ে ভালো?
         english: Which one is the best?
-      - script: তুলি@name বাড়ির সবচেয়ে ছোট মানুষ।
-        english: Tuli is the youngest person in the house.
+      - script: বাড়িতে তুলি@name সবচেয়ে ছোট।
+        english: Tuli is the youngest in the house.
   - id: purono
     script: পুরোনো
     romanization: purono
@@ -107,8 +107,8 @@ exercises:
     distractors:
       - script: তানভীর রিনার চেয়ে@cheye বড়।
         english: Tanvir is older than Rina.
-      - script: রিনা তানভীরের চেয়ে@cheye লম্বা।
-        english: Rina is taller than Tanvir.
+      - script: রিনা তানভীরের চেয়ে@cheye ব্যস্ত।
+        english: Rina is busier than Tanvir.
       - script: রিনা দেখতে তানভীরের মতো।
         english: Rina looks like Tanvir.
   - type: listening
@@ -147,14 +147,14 @@ exercises:
       - speaker: amit
         script: এই দুটো বই খুব ভালো। বড়টা নতুন, ছোটটা পুরোনো।
         english: These two books are very good. The big one is new and the small one is old.
-      - intent: Say the new one is too heavy
+      - intent: Say the new one is a bit too heavy
         word: bhari
         sentence:
-          script: নতুনটা বেশি ভারী।
-          english: The new one is too heavy.
+          script: নতুনটা একটু বেশি ভারী।
+          english: The new one is a bit too heavy.
         distractors:
-          - script: পুরোনোটা বেশি ভারী।
-            english: The old one is too heavy.
+          - script: পুরোনোটা একটু বেশি ভারী।
+            english: The old one is a bit too heavy.
           - script: নতুনটা খুব হালকা।
             english: The new one is very light.
       - speaker: amit

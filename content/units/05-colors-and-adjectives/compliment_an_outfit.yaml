@@ -84,7 +84,7 @@ words:
         english: Do you like eating fish? (polite)
 exercises:
   - { type: multipleChoice, word: shundor, distractors: [notun, boro, besto] }
-  - { type: listening, word: shari, distractors: [jama, bari, beg] }
+  - { type: listening, word: jama, distractors: [shari, boi, rong] }
   - { type: flashcard, word: bhalo_laga }
   - { type: matching, words: [notun, jama, holud, shari, shundor] }
   - type: multipleChoice
@@ -145,8 +145,8 @@ exercises:
           - script: খুব বড়! এটা কি নতুন?
             english: Very big! Is it new?
       - speaker: anjali
-        script: না না, এটা আমার মায়ের শাড়ি। হলুদটা একটু বেশি, না?
-        english: No, no, it was my mother’s. The yellow is a bit much, isn’t it?
+        script: না না, এটা আমার মায়ের শাড়ি। রংটা একটু বেশি হলুদ, না?
+        english: No, no, it was my mother’s. The color is a bit too yellow, isn’t it?
       - intent: Reassure her that you like yellow
         word: bhalo_laga
         sentence:

@@ -80,10 +80,10 @@ words:
     usageNote: It is warmer than *lok*, and the usual choice when you speak of character. The same form serves for one person or many.
     culturalNote: To bring up a child is *manush kôra*, literally to make a human being of them.
     examples:
-      - id: describe_a_person_good_person
-        script: উনি খুব ভালো মানুষ।
+      - script: উনি খুব ভালো মানুষ।
         english: He is a very good person.
-      - script: ঢাকায় অনেক মানুষ থাকে।
+      - id: describe_a_person_people_in_dhaka
+        script: ঢাকায় অনেক মানুষ থাকে।
         english: A lot of people live in Dhaka.
 exercises:
   - { type: listening, word: chhobi, distractors: [choshma, chul, boi] }
@@ -106,10 +106,10 @@ exercises:
     gap: মায়ের
     distractors: [মা, মাকে]
   - type: sentenceBuilding
-    sentence: describe_a_person_good_person
+    sentence: describe_a_person_people_in_dhaka
     words: [manush]
     placedTileCount: 1
-    spareTiles: [লম্বা, মতো]
+    spareTiles: [থাকি, মতো]
   - type: fillBlank
     sentence:
       script: এই ছবিতে আমি নেই।

@@ -16,7 +16,7 @@ words:
       - { script: রঙের, romanization: rônger, english: of the color }
       - { script: রঙে, romanization: rônge, english: in the color }
     usageNote: 'Ask *ki rông?* for “what color?” Between a color and a noun it becomes *rônger*: *nil rônger bêg*, “a blue bag.”'
-    culturalNote: At the spring festival of Dol, the Bengali Holi, people “play color,” *rông khêla*, smearing each other with bright powder.
+    culturalNote: At Dol, the Hindu spring festival known elsewhere as Holi, people “play color,” *rông khêla*, smearing each other with bright powder.
     examples:
       - id: name_the_colors_what_color
         script: আপনার ব্যাগের রং কী?
@@ -58,8 +58,8 @@ words:
     examples:
       - script: ওই সবুজ বাড়িটা আমাদের।
         english: That green house is ours.
-      - script: এখানে সব কত সবুজ!
-        english: Everything is so green here!
+      - script: এখানে কত সবুজ!
+        english: There’s so much green here!
   - id: shada
     script: সাদা
     romanization: shada

@@ -156,18 +156,18 @@ exercises:
           - script: এত মিষ্টি! আর একটু দাও।
             english: So sweet! Give me a little more. (familiar)
       - speaker: tanvir
-        script: সত্যি? আমার তো শুধু টক লাগে। আর খাবে না?
+        script: সত্যি? আমার তো শুধু টক লাগছে। আর খাবে না?
         english: Really? To me it just tastes sour. Won’t you have any more?
-      - intent: Say you will, but with less chili
+      - intent: Say you will, but have him ask for less chili
         word: kom
         sentence:
-          script: খাব, কিন্তু ঝাল কম।
-          english: I will, but with less chili.
+          script: খাব, কিন্তু ঝাল কম দিতে বলো।
+          english: I will, but tell him to put in less chili. (familiar)
         distractors:
-          - script: খাব, কিন্তু ঝাল বেশি।
-            english: I will, but with more chili.
-          - script: না, একদম খাব না।
-            english: No, I won’t have any at all.
+          - script: খাব, কিন্তু ঝাল বেশি দিতে বলো।
+            english: I will, but tell him to put in more chili. (familiar)
+          - script: না, এত ঝাল আমি একদম খাব না।
+            english: No, I won’t eat anything this spicy at all.
       - speaker: tanvir
         script: ভাই, আর একটা দিন@dewa। বাচ্চাদের মতো, ঝাল কম!
         english: One more, please, brother. Like the children have it, with less chili!
