@@ -97,7 +97,7 @@ words:
         english: I’m going to bed now.
 exercises:
   - { type: matching, words: [shokal, dupur, bikel, shondha, rat] }
-  - { type: listening, word: ofish, distractors: [bari, rat, kofi] }
+  - { type: listening, word: bikel, distractors: [shokal, dupur, rat] }
   - { type: flashcard, word: fera }
   - { type: multipleChoice, word: ghumano, optionLanguage: bengali, distractors: [fera, otha, thaka] }
   - type: multipleChoice
@@ -116,7 +116,7 @@ exercises:
     distractors:
       - script: আমি রাত দশটায় ফিরি।
         english: I get back at ten at night.
-      - script: আমি রাত নটায় ঘুমাই।
+      - script: আমি রাত <নয়টায়|নটায়> ঘুমাই।
         english: I go to sleep at nine at night.
       - script: আমি সকাল দশটায় উঠি।
         english: I get up at ten in the morning.
@@ -143,7 +143,7 @@ exercises:
     setting: A neighbor stops you on the stairs
     turns:
       - speaker: neighbor
-        script: আপনাকে তো দেখাই যায় না! দুপুরে কোথায় থাকেন?
+        script: আপনাকে তো দেখাই@dekha যায় না! দুপুরে কোথায় থাকেন?
         english: We never see you! Where are you in the middle of the day?
       - intent: Say you’re at the office at midday
         word: ofish
@@ -167,5 +167,5 @@ exercises:
           - script: হ্যাঁ, রাত দশটায় ফিরি।
             english: Yes, I get back at ten at night.
       - speaker: neighbor
-        script: তাহলে আজ <সন্ধ্যা|সন্ধে> ছটায় চা খেতে আসুন!
+        script: তাহলে আজ <সন্ধ্যা|সন্ধে> <ছয়টায়|ছটায়> চা খেতে আসুন!
         english: Then come for tea at six this evening!

@@ -16,7 +16,7 @@ words:
     examples:
       - script: কাল সকালে আসুন।
         english: Please come tomorrow morning.
-      - script: আমি সকাল নটায় কাজে যাই।
+      - script: আমি সকাল <নয়টায়|নটায়> কাজে যাই।
         english: I go to work at nine in the morning.
   - id: otha
     script: ওঠা
@@ -27,7 +27,7 @@ words:
     culturalNote: A guest who is ready to leave says *aj uṭhi*, “I’ll get up for today,” and is usually told to sit a little longer.
     examples:
       - id: describe_your_morning_up_at_six
-        script: আমি রোজ ছটায় উঠি।
+        script: আমি রোজ <ছয়টায়|ছটায়> উঠি।
         english: I get up at six every day.
       - script: রিকশায় উঠুন।
         english: Please get in the rickshaw.
@@ -36,8 +36,8 @@ words:
     romanization: ghum
     english: sleep
     partOfSpeech: noun
-    usageNote: 'To get up is to “rise from sleep,” *ghum theke oṭha*. When you are sleepy, sleep “comes”: *ghum ashe*.'
-    culturalNote: Hosts greet an overnight guest with *ghum holo?*, “did you get some sleep?”, far more often than with “good morning.”
+    usageNote: 'To get up is to “rise from sleep,” *ghum theke oṭha*. When you are sleepy, say *ghum pacchhe* or *ghum ashchhe*, “sleep is coming.”'
+    culturalNote: Hosts often greet an overnight guest with *ghum holo?*, “did you get some sleep?”, in place of “good morning.”
     examples:
       - id: describe_your_morning_when_up
         script: আপনি কখন ঘুম থেকে@theke ওঠেন?
@@ -129,8 +129,8 @@ exercises:
   - type: sentenceBuilding
     sentence: describe_your_morning_when_up
     words: [ghum, otha]
-    placedTileCount: 2
-    spareTiles: [উঠি, কোথায়]
+    placedTileCount: 3
+    spareTiles: [ওঠো, কাছে]
   - type: sentenceBuilding
     sentence: describe_your_morning_tea_then_work
     words: [tarpor]
@@ -140,8 +140,8 @@ exercises:
     setting: Karim hopes to find a partner for his morning walk
     turns:
       - speaker: karim
-        script: আমি রোজ পাঁচটায় উঠি। আর স্যাম?
-        english: I get up at five every day. What about you, Sam?
+        script: আমি রোজ পাঁচটায় উঠি। স্যাম, তুমি কখন ওঠো?
+        english: I get up at five every day. When do you get up, Sam?
       - intent: Admit that you get up at eight
         word: otha
         sentence:

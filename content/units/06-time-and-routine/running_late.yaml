@@ -4,7 +4,7 @@ goal: Say you are on your way and how long you need.
 grammar: [present_continuous]
 tip:
   title: For right now, add -chh-.
-  text: 'Slip *-chh-* in before the person ending to say what is under way: *kori* is “I do” and *korchhi* is “I’m doing.” With *apni* it is *korchhen*, with *tumi* *korchho*, and with *o* *korchhe*. After a vowel the sound doubles: *jacchhi*, “I’m going.”'
+  text: 'Slip *-chh-* in before the person ending to say what is under way: *kori* is “I do” and *korchhi* is “I’m doing.” Everyone keeps the vowel of the *ami* form: *apni korchhen*, *tumi korchho*, *o korchhe*. After a vowel the sound doubles: *jacchhi*, “I’m going.”'
 words:
   - id: deri
     script: দেরি
@@ -13,7 +13,7 @@ words:
     partOfSpeech: noun
     searchTerms: [late]
     usageNote: 'Lateness “happens” to you: *amar deri hôbe*, “I’ll be late.” *deri kôra* suggests that it is your own doing.'
-    culturalNote: In Dhaka and Kolkata, traffic is the excuse that nobody questions. A quick call to say you’ll be late is still expected.
+    culturalNote: In Dhaka and Kolkata, traffic is the excuse that nobody questions. A quick call to say you’ll be late is still appreciated.
     examples:
       - id: running_late_bit_late
         script: আমার একটু দেরি হবে।

@@ -136,7 +136,7 @@ exercises:
   - type: sentenceBuilding
     sentence: talk_about_your_week_sometimes_coffee
     words: [majhe_majhe]
-    placedTileCount: 1
+    placedTileCount: 2
     spareTiles: [খান, সবসময়]
   - type: dialogue
     setting: Chatting with a colleague at the end of the day

@@ -1,6 +1,6 @@
 id: tell_the_time
 title: Tell the time
-goal: Ask and tell the time on the hour.
+goal: Ask and tell the time on the hour and half hour.
 grammar: [clock_time]
 tip:
   title: Hours take -ṭa.
@@ -18,7 +18,7 @@ words:
       - id: tell_the_time_what_time
         script: এখন <কয়টা|কটা> বাজে?
         english: What time is it now?
-      - script: রোজ ছটায় ঘড়িটা বাজে।
+      - script: রোজ <ছয়টায়|ছটায়> ঘড়িটা বাজে।
         english: The clock rings at six every day.
   - id: chhoy
     script: ছয়
@@ -32,7 +32,7 @@ words:
     usageNote: 'Before *-ṭa* it often shortens: *chhôṭa*, “six o’clock.” The full *chhôyṭa* is common in Bangladesh.'
     culturalNote: The Bengali year has six seasons of two months each, which every child learns to recite in order.
     examples:
-      - script: আমি ছটায় আসব।
+      - script: আমি <ছয়টায়|ছটায়> আসব।
         english: I’ll come at six.
       - script: আমরা ছয়জন।
         english: There are six of us.
@@ -76,7 +76,7 @@ words:
     usageNote: It sounds the same as *nôy*, “is not,” but comes before a noun instead of ending the sentence. Nine o’clock is *nôṭa* or *nôyṭa*.
     culturalNote: '*nôy-chhôy kôra*, “to do nine-six,” means to squander or mishandle something, usually money.'
     examples:
-      - script: নটা বাজে, চলো!
+      - script: <নয়টা|নটা> বাজে, চলো!
         english: It’s nine o’clock, let’s go! (familiar)
       - script: আমার কাছে শুধু নয়@noy_nine টাকা আছে।
         english: I only have nine <taka|rupees> on me.
@@ -115,7 +115,7 @@ exercises:
     sentence: tell_the_time_seven_now
     words: [shat_seven, baja]
     distractors:
-      - script: এখন ছটা বাজে।
+      - script: এখন <ছয়টা|ছটা> বাজে।
         english: It’s six o’clock now.
       - script: এখন দশটা বাজে।
         english: It’s ten o’clock now.
@@ -129,7 +129,7 @@ exercises:
         english: It’s half past seven now.
       - script: এখন আটটা বাজে।
         english: It’s eight o’clock now.
-      - script: এখন সাড়ে নটা বাজে।
+      - script: এখন সাড়ে <নয়টা|নটা> বাজে।
         english: It’s half past nine now.
   - type: fillBlank
     sentence: tell_the_time_at_eight
@@ -143,7 +143,7 @@ exercises:
     distractors: [বাজি, বাজেন]
   - type: sentenceBuilding
     sentence:
-      script: আমি সাড়ে ছটায় আসব।
+      script: আমি সাড়ে <ছয়টায়|ছটায়> আসব।
       english: I’ll come at half past six.
     words: [share, chhoy]
     placedTileCount: 1
@@ -160,14 +160,14 @@ exercises:
           script: সাড়ে দশটায়।
           english: At half past ten.
         distractors:
-          - script: সাড়ে নটায়।
+          - script: সাড়ে <নয়টায়|নটায়>।
             english: At half past nine.
           - script: ঠিক দশটায়।
             english: At ten sharp.
       - speaker: bimal
         script: তাহলে আর সময় নেই! ব্যাগ কোথায়?
         english: Then there’s no time to lose! Where’s your bag?
-      - intent: Point out that it’s still seven o’clock
+      - intent: Protest that it’s seven o’clock now
         word: shat_seven
         sentence:
           script: এখন তো সাতটা বাজে!

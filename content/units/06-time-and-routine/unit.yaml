@@ -57,10 +57,12 @@ words:
     english: two and a half
     partOfSpeech: number
     searchTerms: ['2.5']
+    forms:
+      - { script: আড়াইটে, romanization: aṛaiṭe, english: half past two, region: westBengal }
     usageNote: It takes the place of *shaṛe dui*, which nobody says. Half past two is *aṛaiṭa*, or *aṛaiṭe* in Kolkata.
     culturalNote: Shoppers ask for *aṛaisho gram*, 250 grams, when they want a quarter kilo of chilies or sweets.
     examples:
-      - script: এখন আড়াইটা বাজে।
+      - script: এখন <আড়াইটা|আড়াইটে> বাজে।
         english: It’s half past two now.
       - script: বাচ্চার বয়স আড়াই বছর।
         english: The child is two and a half.
