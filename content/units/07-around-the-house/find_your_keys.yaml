@@ -4,7 +4,7 @@ goal: Say where things are and where to put them.
 grammar: [postpositions]
 tip:
   title: On, under and inside all follow the noun.
-  text: '*opore*, *niche* and *bhetore* work just like *pashe*: the noun comes first and takes *-r* or *-er*. That gives *ṭebiler opore*, “on the table,” *bichhanar niche*, “under the bed,” and *bêger bhetore*, “inside the bag.” With no noun before them, they mean “upstairs,” “downstairs” and “indoors.”'
+  text: '*opore*, *niche* and *bhetore* work just like *pashe*: the noun comes first and takes *-r* or *-er*. That gives *bichhanar opore*, “on the bed,” *ṭebiler niche*, “under the table,” and *bêger bhetore*, “inside the bag.” With no noun before them, they mean “upstairs,” “downstairs” and “indoors.”'
 words:
   - id: chabi
     script: চাবি
@@ -36,12 +36,12 @@ words:
     romanization: bichhana
     english: bed
     partOfSpeech: noun
-    usageNote: Strictly it is the mattress and bedding, and the wooden frame is a *khaṭ*. *bichhana kôra* means “to make the bed.”
+    usageNote: Strictly it is the mattress and bedding, so *bichhana kôra* is “to make the bed.” The frame is a *khaṭ*, and things on the floor beneath it are *khaṭer niche*.
     culturalNote: A bed doubles as a sofa in the daytime. Close friends and relatives climb on and sit cross-legged to talk.
     examples:
-      - id: find_your_keys_bag_under_bed
-        script: ব্যাগটা বিছানার নিচে আছে।
-        english: The bag is under the bed.
+      - id: find_your_keys_bag_on_bed
+        script: ব্যাগটা বিছানার ওপরে আছে।
+        english: The bag is on the bed.
       - script: এখানে বিছানায় বসো।
         english: Sit here on the bed. (familiar)
   - id: opore
@@ -58,8 +58,8 @@ words:
     examples:
       - script: চশমাটা বইয়ের ওপরে।
         english: The glasses are on top of the book.
-      - script: দাদা ওপরে থাকেন।
-        english: My older brother lives upstairs.
+      - script: আমার বন্ধু ওপরে থাকে।
+        english: My friend lives upstairs.
   - id: niche
     script: নিচে
     romanization: niche
@@ -108,11 +108,11 @@ exercises:
   - { type: matching, words: [tebil, bichhana, opore, niche, bhetore] }
   - { type: multipleChoice, word: rakha, distractors: [newa, dewa, dekha] }
   - type: multipleChoice
-    sentence: find_your_keys_bag_under_bed
-    words: [bichhana, niche]
+    sentence: find_your_keys_bag_on_bed
+    words: [bichhana, opore]
     distractors:
-      - script: ব্যাগটা বিছানার ওপরে আছে।
-        english: The bag is on the bed.
+      - script: ব্যাগটা টেবিলের ওপরে আছে।
+        english: The bag is on the table.
       - script: ব্যাগটা টেবিলের নিচে আছে।
         english: The bag is under the table.
       - script: ব্যাগটা বিছানার পাশে আছে।
@@ -157,15 +157,15 @@ exercises:
       - speaker: tanvir
         script: আমার চাবিটা কোথায়? দেরি হচ্ছে!
         english: Where’s my key? I’m running late!
-      - intent: Tell him to look under the bed
+      - intent: Tell him to look under the table
         word: niche
-        script: বিছানার নিচে দেখো@dêkho।
-        english: Look under the bed. (familiar)
+        script: টেবিলের নিচে দেখো@dêkho।
+        english: Look under the table. (familiar)
         distractors:
           - script: বিছানার ওপরে দেখো@dêkho।
             english: Look on the bed. (familiar)
-          - script: টেবিলের নিচে দেখো@dêkho।
-            english: Look under the table. (familiar)
+          - script: টেবিলের ওপরে দেখো@dêkho।
+            english: Look on the table. (familiar)
       - speaker: tanvir
         script: নেই তো! আমি সবসময় টেবিলেই রাখি।
         english: It’s not there! I always put it right on the table.

@@ -134,7 +134,7 @@ exercises:
   - type: sentenceBuilding
     sentence:
       script: রান্নাঘর থেকে@theke একটা পেঁয়াজ আনো।
-      english: Bring an onion from the kitchen. (familiar)
+      english: Bring one onion from the kitchen. (familiar)
     words: [ana]
     placedTileCount: 2
     spareTiles: [কাটো, দুটো]

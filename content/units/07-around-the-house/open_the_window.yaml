@@ -65,7 +65,7 @@ words:
     english: light, lamp
     partOfSpeech: noun
     usageNote: 'It means both daylight and an electric light. Switch one off with *bôndho kôra*, but switch it on with *jalano*, “to light”: *aloṭa jalan*.'
-    culturalNote: In many Hindu homes a small lamp is lit at dusk and a conch is blown. For the bulb on the ceiling you will also hear *laiṭ* everywhere and *bati* in Bangladesh.
+    culturalNote: For the bulb on the ceiling you will hear *laiṭ* at least as often, and *bati* in Bangladesh. A much-loved child is *ghôrer alo*, “the light of the home.”
     examples:
       - id: open_the_window_light_off
         script: আলোটা বন্ধ করব?

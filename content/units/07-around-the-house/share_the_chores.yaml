@@ -3,7 +3,7 @@ title: Share the chores
 goal: Say what has to be done at home.
 grammar: [obligation]
 tip:
-  title: Say “have to” with an infinitive and *hôbe*.
+  title: Say “have to” with an infinitive and hôbe.
   text: 'Put *hôbe* after the *-te* form of a verb: *kapoṛ dhute hôbe*, “the clothes have to be washed.” *hôbe* stays the same for everyone, and the person, if you name one, is *amake* or *amar*, never *ami*. Adding *na* lifts the duty: *dhute hôbe na* is “there’s no need to wash it.”'
 words:
   - id: dhowa
@@ -12,7 +12,7 @@ words:
     english: to wash
     partOfSpeech: verb
     usageNote: 'Many forms have *dhu-*: *dhui*, “I wash,” *dhute*, “to wash.” It is for clothes, dishes and hands; washing your whole body is *gosol* or *snan*.'
-    culturalNote: Since rice is eaten with the fingers, everyone washes their hands before and after a meal. Many dining rooms have a small sink for the purpose.
+    culturalNote: '*hat dhuye nin*, “wash your hands,” is how a host tells you that the meal is ready. Many dining rooms have a small sink for the purpose.'
     examples:
       - script: কাপগুলো আমি ধোব।
         english: I’ll wash the cups.
@@ -25,7 +25,7 @@ words:
     partOfSpeech: noun
     synonyms: [jama]
     usageNote: It means fabric as well as clothes or laundry in general. One shirt is a *jama*, and the pair *jama kapoṛ* takes in your whole wardrobe.
-    culturalNote: Buying a length of cloth and taking it to the neighborhood tailor is still an ordinary way to get clothes, and tailors are swamped before Eid and Durga Puja.
+    culturalNote: 'Laundry is often scrubbed and beaten by hand, which has its own verb: *kapoṛ kacha*. In West Bengal that is the usual phrase even when a machine does the work.'
     examples:
       - id: share_the_chores_wash_clothes
         script: আজ কাপড় ধুতে হবে।

@@ -13,7 +13,7 @@ words:
     partOfSpeech: noun
     synonyms: [bari]
     searchTerms: [flat]
-    usageNote: 'It takes *-y* for both “at” and “to”: *bashay achhi* is “I’m at home,” and *bashay jacchhi* is “I’m going home.”'
+    usageNote: 'It takes *-y* for both “at” and “to”: *bashay achhi* is “I’m at home,” and *bashay jacchhi* is “I’m going home.” In West Bengal, say *baṛite achhi* and *baṛi jacchhi* instead.'
     culturalNote: In Bangladesh your *basha* is where you live in town, while your *baṛi* is the place your family comes from. In Kolkata *baṛi* does for both, and *basha* more often means a bird’s nest.
     examples:
       - id: tour_the_home_where_home
