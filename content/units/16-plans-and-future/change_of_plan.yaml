@@ -138,6 +138,7 @@ exercises:
   - type: sentenceBuilding
     sentence: change_of_plan_mone_kora_1
     words: [mone_kora]
+    placedTileCount: 1
     spareTiles: [করব, করেছি]
   - type: dialogue
     setting: You call Amit an hour before dinner

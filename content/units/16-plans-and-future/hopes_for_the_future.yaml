@@ -156,7 +156,7 @@ exercises:
           - script: একটা বইয়ের দোকানে যাওয়ার <ইচ্ছা|ইচ্ছে> আছে।
             english: I’d like to go to a bookshop.
       - speaker: rina
-        script: দারুণ! তোমার দোকানে আমার ছবি রাখতে হবে কিন্তু।
+        script: দারুণ! তোমার দোকানে আমার আঁকা ছবি রাখতে হবে কিন্তু।
         english: Wonderful! You’ll have to keep my paintings in your shop, mind you.
       - intent: Agree, and ask about her dream
         word: shopno

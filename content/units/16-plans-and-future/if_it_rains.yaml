@@ -26,7 +26,7 @@ words:
     partOfSpeech: adverb
     searchTerms: [perhaps]
     usageNote: Place it before the part you are unsure of, often with a future verb. It can stand alone as an answer.
-    culturalNote: People dislike turning down an invitation to someone’s face, so a “maybe” can be a gentle no. Call again on the day to find out.
+    culturalNote: Many people dislike turning down an invitation to someone’s face, so a “maybe” can be a gentle no. Call again on the day to find out.
     examples:
       - script: আজ হয়তো একটু দেরি হবে।
         english: I may be a little late today.
@@ -80,7 +80,8 @@ words:
     usageNote: Add it before or after a statement about the future, or use it alone to agree to a plan. It is never used of the past.
     culturalNote: Muslims in both Bangladesh and West Bengal say it with even the firmest plans, so it does not signal doubt. Hindu speakers do not normally use it.
     examples:
-      - script: কাল দেখা হবে, ইনশাআল্লাহ।
+      - id: if_it_rains_inshaallah_1
+        script: কাল দেখা হবে, ইনশাআল্লাহ।
         english: See you tomorrow, God willing.
       - script: ইনশাআল্লাহ, সব ঠিক হয়ে যাবে।
         english: God willing, everything will be all right.
@@ -127,7 +128,17 @@ exercises:
     words: [ber_howa]
     placedTileCount: 1
     spareTiles: [হবেন, হতে]
-  - { type: multipleChoice, word: inshaallah, optionLanguage: bengali, distractors: [allah_hafej, dhonnobad, maf_korben] }
+  - type: multipleChoice
+    sentence: if_it_rains_inshaallah_1
+    words: [inshaallah]
+    optionLanguage: bengali
+    distractors:
+      - script: কাল ফোন করব, ইনশাআল্লাহ।
+        english: I’ll call tomorrow, God willing.
+      - script: আজ দেখা হবে, ইনশাআল্লাহ।
+        english: See you today, God willing.
+      - script: কাল হয়তো বৃষ্টি হবে।
+        english: It may rain tomorrow.
   - type: dialogue
     setting: Salma is planning a day on the river
     turns:

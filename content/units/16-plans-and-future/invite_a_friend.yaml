@@ -3,7 +3,7 @@ title: Invite a friend
 goal: Invite someone over or out.
 grammar: [suggestions]
 tip:
-  title: Start with cholo for “let’s.”
+  title: “Let’s” starts with “come along.”
   text: 'Say *chôlo* to a friend or *cholun* to someone you call *apni*, then add the *ami* form of the present: *chôlo, cha khai* is “let’s have tea.” A *na* after a request coaxes instead of refusing, so *ashun na* means “do come!”'
 words:
   - id: dawat
@@ -12,7 +12,7 @@ words:
     english: invitation
     partOfSpeech: noun
     regionalVariant: { region: westBengal, script: নেমন্তন্ন, romanization: nemontonno }
-    usageNote: You “give” one with *dewa* or “do” one with *kôra*. The word also stands for the meal you are invited to.
+    usageNote: “To invite” is *dawat dewa*, or in West Bengal usually *nemontonno kôra*. Either noun also stands for the meal you are invited to.
     culturalNote: An invitation home nearly always means a full meal, often served late in the evening. Guests commonly arrive with a box of sweets.
     examples:
       - id: invite_a_friend_dawat_1

@@ -106,5 +106,5 @@ words:
     examples:
       - script: আগস্টে দেশে ফিরব।
         english: I’ll go back to my country in August.
-      - script: আগস্ট মাসে নদী ভরা থাকে।
+      - script: আগস্ট মাসে নদী ভরা@glossary থাকে।
         english: The rivers are full in August.

@@ -1,0 +1,2 @@
+entries:
+  - { script: ভরা, romanization: bhôra, english: full }
