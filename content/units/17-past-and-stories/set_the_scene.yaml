@@ -141,17 +141,17 @@ exercises:
           - script: বই পড়ছিলাম। তারপর রান্নাঘরে গিয়ে চা বানালাম।
             english: I was reading. Then I went to the kitchen and made tea.
       - speaker: anjali
-        script: বলো কী! তারপর?
-        english: You don’t say! And then?
-      - intent: Say a cat was drinking milk in the dark
+        script: বলো কী! কী ছিল ওটা?
+        english: You don’t say! What was it?
+      - intent: Say it was a cat, drinking milk in the dark
         word: ondhokar
-        script: দেখলাম, অন্ধকারে একটা <বিড়াল|বেড়াল> দুধ খাচ্ছিল।
-        english: I saw that a cat was drinking milk in the dark.
+        script: একটা <বিড়াল|বেড়াল>! অন্ধকারে দুধ খাচ্ছিল।
+        english: A cat! It was drinking milk in the dark.
         distractors:
-          - script: দেখলাম, অন্ধকারে একটা <বিড়াল|বেড়াল> ঘুমাচ্ছিল।
-            english: I saw that a cat was sleeping in the dark.
+          - script: একটা <বিড়াল|বেড়াল>! অন্ধকারে মাছ খাচ্ছিল।
+            english: A cat! It was eating fish in the dark.
           - script: আমি অন্ধকারে বসে@boshe দুধ খাচ্ছিলাম।
             english: I was sitting in the dark drinking milk.
       - speaker: anjali
-        script: এই তাহলে ঘটনা! আর আমি অমিতের কথা ভাবছিলাম!
+        script: এই তাহলে ঘটনা! আমি তো ভেবেছিলাম অমিত!
         english: So that’s what happened! And here I was thinking it was Amit!

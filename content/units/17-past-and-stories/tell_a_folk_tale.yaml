@@ -4,7 +4,7 @@ goal: Follow and retell a short folk tale.
 grammar: []
 tip:
   title: How a story moves.
-  text: 'Tales open with the verb ahead of its subject: *êk chhilo raja*, “there once was a king.” Events then run in the simple past, with *-e* forms chaining one action to the next: *bagh dekhe raja kãdlen*, “the king saw a tiger and cried.” A good listener keeps asking *tarpôr?*'
+  text: 'Tales often open with the verb ahead of its subject: *êk chhilo raja*, “there once was a king.” Events then run in the simple past, with *-e* forms chaining one action to the next: *bagh dekhe raja kãdlen*, “the king saw a tiger and cried.” A good listener keeps asking *tarpôr?*'
 words:
   - id: golpo
     script: গল্প
@@ -36,7 +36,7 @@ words:
     english: forest
     partOfSpeech: noun
     searchTerms: [jungle]
-    usageNote: It sounds the same as *bon*, “sister,” so let the context decide. For overgrown wild land, people also say *jônggol*.
+    usageNote: It usually sounds the same as *bon*, “sister,” so let the context decide. For overgrown wild land, people also say *jônggol*.
     culturalNote: The great forest of Bengal is the Sundarbans. Hindu and Muslim honey gatherers there both ask Bonbibi, the lady of the forest, to protect them from tigers.
     examples:
       - id: tell_a_folk_tale_bon_forest_1
@@ -157,13 +157,13 @@ exercises:
       - speaker: mita
         script: তারপর কী হলো?
         english: What happened then?
-      - intent: Say he saw his own face in a pond and cried with fear
+      - intent: Say he saw his own face in a pond and began to cry with fear
         word: kada
-        script: পুকুরে নিজের মুখ দেখে@dekhe সে ভয়ে কাঁদল।
-        english: He saw his own face in a pond and cried with fear.
+        script: পুকুরে নিজের মুখ দেখে@dekhe সে ভয়ে কাঁদতে শুরু করল।
+        english: He saw his own face in a pond and began to cry with fear.
         distractors:
-          - script: পুকুরে নিজের মুখ দেখে@dekhe সে জোরে হাসল।
-            english: He saw his own face in a pond and laughed out loud.
+          - script: পুকুরে নিজের মুখ দেখে@dekhe সে জোরে হাসতে শুরু করল।
+            english: He saw his own face in a pond and began to laugh out loud.
       - speaker: mita
         script: দেখো@dêkho, তুলি@name এখনো হাসছে, আর অমিত ঘুমিয়ে পড়েছে!
         english: Look, Tuli is still laughing, and Amit has fallen asleep!

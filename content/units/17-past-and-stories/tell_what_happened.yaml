@@ -30,8 +30,8 @@ words:
       - id: tell_what_happened_mela_1
         script: আমরা মেলায় গিয়েছিলাম।
         english: We went to the fair.
-      - script: নদীর পাশে মেলা বসেছে।
-        english: A fair has been set up by the river.
+      - script: স্কুলের মাঠে মেলা বসেছে।
+        english: A fair has been set up in the school field.
   - id: koyek
     script: কয়েক
     romanization: kôyek
@@ -134,22 +134,22 @@ exercises:
     spareTiles: [কয়েকজন, কিনব]
   - { type: multipleChoice, word: puro, optionLanguage: bengali, distractors: [adha, baki, prothom] }
   - type: dialogue
-    setting: Amit notices your heavy new bag
+    setting: You drop in on Amit at his bookshop
     turns:
       - speaker: amit
         script: সেদিন তোমাকে ফোনে পাইনি। কোথায় গিয়েছিলে?
         english: I couldn’t reach you the other day. Where did you go?
       - intent: Say you went to the fair and spent the whole day
         word: puro
-        script: মেলায় গিয়েছিলাম। পুরো দিন@din সেখানেই কাটিয়েছি।
+        script: মেলায় গিয়েছিলাম। পুরো দিনটা সেখানেই কাটিয়েছি।
         english: I went to the fair. I spent the whole day there.
         distractors:
-          - script: মেলায় যাব। পুরো দিন@din সেখানেই কাটাব।
+          - script: মেলায় যাব। পুরো দিনটা সেখানেই কাটাব।
             english: I’m going to the fair. I’ll spend the whole day there.
-          - script: মেলায় যাইনি। পুরো দিন@din ঘরেই কাটিয়েছি।
+          - script: মেলায় যাইনি। পুরো দিনটা ঘরেই কাটিয়েছি।
             english: I didn’t go to the fair. I spent the whole day indoors.
       - speaker: amit
-        script: তাই? কিছু কিনেছিলে?
+        script: সত্যি? কিছু কিনেছিলে?
         english: Really? Did you buy anything?
       - intent: Say you bought a few books
         word: koyek

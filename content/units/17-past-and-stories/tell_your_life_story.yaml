@@ -128,15 +128,15 @@ exercises:
     setting: Bimal settles in for a long chat over tea
     turns:
       - speaker: bimal
-        script: তোমার কথা বলো। কোথায় বড় হয়েছ?
+        script: তোমার কথা@kotha বলো। কোথায় বড় হয়েছ?
         english: Tell me about yourself. Where did you grow up?
-      - intent: Say you were born in London but grew up in a small town
+      - intent: Say you were born in a village in Canada but grew up in the city
         word: jonmo
-        script: জন্ম লন্ডনে, কিন্তু বড় হয়েছি ছোট শহরে।
-        english: I was born in London, but I grew up in a small town.
+        script: জন্ম কানাডার একটা গ্রামে, কিন্তু বড় হয়েছি শহরে।
+        english: I was born in a village in Canada, but I grew up in the city.
         distractors:
-          - script: জন্ম ছোট শহরে, কিন্তু বড় হয়েছি লন্ডনে।
-            english: I was born in a small town, but I grew up in London.
+          - script: জন্ম কানাডার একটা শহরে, কিন্তু বড় হয়েছি গ্রামে।
+            english: I was born in a city in Canada, but I grew up in a village.
       - speaker: bimal
         script: আমার জন্ম শিলিগুড়িতে। তারপর পুরো জীবনটাই ট্রেনে কাটালাম।
         english: I was born in Siliguri. After that I spent my whole life on trains.

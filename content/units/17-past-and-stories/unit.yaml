@@ -82,7 +82,7 @@ words:
     examples:
       - script: একটা ভূতের গল্প বলো।
         english: Tell me a ghost story.
-      - script: ওই গাছে নাকি ভূত থাকে।
+      - script: ওই গাছে নাকি@glossary ভূত থাকে।
         english: They say a ghost lives in that tree.
   - id: shiyal
     script: শিয়াল
