@@ -77,7 +77,7 @@ words:
       - script: আমার মত একটু আলাদা।
         english: My opinion is a little different.
       - script: ঝালটা আলাদা করে@kore দিন@dewa।
-        english: Please serve the spicy part separately.
+        english: Please serve the chili on the side.
   - id: eki
     script: একই
     romanization: eki
@@ -138,7 +138,7 @@ exercises:
     sentence: agree_and_disagree_torko_1
     words: [torko]
     placedTileCount: 1
-    spareTiles: [চান, করব]
+    spareTiles: [চান, চায়]
   - type: fillBlank
     sentence: agree_and_disagree_ekmot_1
     words: [ekmot]
@@ -148,7 +148,7 @@ exercises:
     setting: Bimal defends his favorite sport
     turns:
       - speaker: bimal
-        script: ফুটবলের চেয়ে@cheye ভালো খেলা আর নেই। ঠিক বলেছি?
+        script: ফুটবলের চেয়ে@cheye ভালো খেলা@glossary আর নেই। ঠিক বলেছি?
         english: There’s no better game than soccer. Am I right?
       - intent: Grant that it is a good game, but say your view differs
         word: alada
@@ -158,7 +158,7 @@ exercises:
           - script: খেলাটা ভালো, আমি আপনার <সাথে|সঙ্গে> একমত।
             english: It’s a good game, I agree with you (polite).
       - speaker: bimal
-        script: ক্রিকেটের কথা বলছ? একটা খেলা পাঁচ দিন@din ধরে@dhore চলে@chôle!
+        script: ক্রিকেটের কথা@kotha বলছ? একটা খেলা@glossary পাঁচ দিন@din ধরে@dhore চলে@chôle!
         english: You mean cricket? One match goes on for five days!
       - intent: Say you like it even though it takes time
         word: tobu

@@ -59,8 +59,8 @@ words:
       - script: এই জ্যাম খুব বিরক্তিকর।
         english: This traffic is really annoying.
       - id: give_your_opinion_biroktikor_2
-        script: বইটা লম্বা আর বিরক্তিকর।
-        english: The book is long and boring.
+        script: সিনেমাটা লম্বা আর বিরক্তিকর।
+        english: The movie is long and boring.
   - id: oshadharon
     script: অসাধারণ
     romanization: ôshadharon
@@ -116,12 +116,12 @@ exercises:
     words: [biroktikor]
     optionLanguage: bengali
     distractors:
-      - script: বইটা ছোট আর সহজ।
-        english: The book is short and easy.
-      - script: বইটা লম্বা কিন্তু অসাধারণ।
-        english: The book is long but extraordinary.
-      - script: বইটা পুরোনো আর দামি।
-        english: The book is old and expensive.
+      - script: সিনেমাটা ছোট আর মজার।
+        english: The movie is short and funny.
+      - script: সিনেমাটা লম্বা কিন্তু অসাধারণ।
+        english: The movie is long but extraordinary.
+      - script: সিনেমাটা পুরোনো আর বিরক্তিকর।
+        english: The movie is old and boring.
   - type: sentenceBuilding
     sentence: give_your_opinion_bepar_2
     words: [bepar]
@@ -158,5 +158,5 @@ exercises:
           - script: রিনার মতে শেষটা বিরক্তিকর ছিল।
             english: In Rina’s opinion the ending was boring.
       - speaker: tanvir
-        script: সেই ব্যাপারে কিছু বলতে পারব না। আমি তো দেরিতে ঢুকেছি!
-        english: I can’t say anything about that. I came in late, after all!
+        script: শুরুর ব্যাপারে কিছু বলতে পারব না। আমি তো দেরিতে ঢুকেছি!
+        english: I can’t say anything about the beginning. I came in late, after all!

@@ -41,7 +41,7 @@ words:
     english: anger
     partOfSpeech: noun
     searchTerms: [angry]
-    usageNote: '*rag kôra* is to be angry or take offense. You are angry “on” someone: *amar opore*.'
+    usageNote: '*rag kôra* is to be angry or take offense. You are angry “on” someone, so “angry with me” is *amar opore rag*.'
     culturalNote: The hurt sulk kept for those you love has a word of its own, *obhiman*. Unlike plain *rag*, it is an invitation to come and make up.
     examples:
       - script: তুমি কি রাগ করেছ?
@@ -135,7 +135,7 @@ exercises:
     turns:
       - speaker: salma
         script: কী হয়েছে? কিছুই তো খাচ্ছ না। রাগ করেছ?
-        english: What’s wrong? You’re not eating a thing. Are you upset with us?
+        english: What’s wrong? You’re not eating a thing. Are you upset?
       - intent: Say no, you feel down because you miss home
         word: mon
         script: না, মন খারাপ। বাড়ির কথা মনে পড়ছে।

@@ -23,7 +23,7 @@ words:
     examples:
       - script: আমরা বৃষ্টিতে ফুটবল খেলতাম।
         english: We used to play soccer in the rain.
-      - script: আজ রাতে ফুটবল খেলা আছে।
+      - script: আজ রাতে ফুটবল খেলা@glossary আছে।
         english: There’s a soccer match tonight.
   - id: natok
     script: নাটক
@@ -71,7 +71,7 @@ words:
     usageNote: 'Alone it means “odd,” but before *shundôr* it is high praise: “wonderfully beautiful.”'
     culturalNote: A sharp *ôdbhut!* is what people mutter when someone cuts the line or behaves unreasonably.
     examples:
-      - script: কাল একটা অদ্ভুত স্বপ্ন দেখলাম।
+      - script: কাল রাতে একটা অদ্ভুত স্বপ্ন দেখলাম।
         english: I had a strange dream last night.
       - script: জায়গাটা অদ্ভুত সুন্দর।
         english: The place is wonderfully beautiful.

@@ -16,7 +16,7 @@ words:
     culturalNote: Asked what they would like to eat, polite guests say that whatever is in the house will do. The host then cooks five dishes anyway.
     examples:
       - id: whichever_you_like_ja_1
-        script: যা@ja আছে, তাই খাব।
+        script: যা@ja আছে, তাই@sheta খাব।
         english: I’ll eat whatever there is.
       - script: আপনি যা@ja ভালো মনে করেন।
         english: Whatever you (polite) think best.
@@ -113,7 +113,7 @@ exercises:
     sentence: whichever_you_like_ja_1
     words: [ja]
     distractors:
-      - script: যা@ja আছে, তাই দেব।
+      - script: যা@ja আছে, তাই@sheta দেব।
         english: I’ll give whatever there is.
       - script: কিছু নেই, তাই খাব না।
         english: There’s nothing, so I won’t eat.
@@ -175,5 +175,5 @@ exercises:
           - script: তুমি যখন নিয়ে যাবে, তখনই যাব।
             english: I’ll go whenever you (familiar) take me.
       - speaker: rina
-        script: আমি যা@ja বলি, তাই শোনো! তানভীর কেন তোমার মতো না?
-        english: You do whatever I say! Why isn’t Tanvir like you?
+        script: যা@ja বলি, তাতেই তুমি রাজি! তানভীর কেন তোমার মতো না?
+        english: You agree to whatever I say! Why isn’t Tanvir like you?
