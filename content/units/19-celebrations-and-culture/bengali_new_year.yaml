@@ -88,7 +88,7 @@ words:
 exercises:
   - { type: flashcard, word: noboborsho }
   - { type: matching, words: [shubho, boishakh, oitijjho, onushthan, shubhecchha] }
-  - { type: listening, word: boishakh, distractors: [borsha, boshonto, bochhor] }
+  - { type: listening, word: shubhecchha, distractors: [shujog, shopno, utshob] }
   - { type: multipleChoice, word: oitijjho, optionLanguage: bengali, distractors: [itihash, bhobishshot, porikolpona] }
   - type: multipleChoice
     sentence: bengali_new_year_shubho_1

@@ -16,8 +16,7 @@ words:
     examples:
       - script: এবার ঈদ কোথায় করবেন?
         english: Where will you (polite) spend Eid this time?
-      - id: celebrate_eid_id_2
-        script: ঈদের ছুটিতে বাড়ি@bari যাব।
+      - script: ঈদের ছুটিতে বাড়ি@bari যাব।
         english: I’ll go home for the Eid vacation.
   - id: id_mobarok
     script: ঈদ মোবারক
@@ -114,7 +113,9 @@ exercises:
       - script: ঈদে আত্মীয়ের বাড়ি@bari যাই।
         english: I visit a relative’s home at Eid.
   - type: fillBlank
-    sentence: celebrate_eid_id_2
+    sentence:
+      script: এটা আমার ঈদের জামা।
+      english: This is my Eid outfit.
     words: [id]
     gap: ঈদের
     distractors: [ঈদ, ঈদে]

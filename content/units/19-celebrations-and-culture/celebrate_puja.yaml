@@ -31,9 +31,9 @@ words:
     examples:
       - id: celebrate_puja_protima_1
         script: চলো, প্রতিমা দেখতে যাই।
-        english: Let’s go and see the images.
+        english: Let’s go and see the images of the goddess.
       - script: প্রতিমার চোখ দুটো কী সুন্দর!
-        english: How beautiful the image’s eyes are!
+        english: How beautiful the goddess’s eyes are!
   - id: mondop
     script: মণ্ডপ
     romanization: mônḍop
@@ -133,10 +133,10 @@ exercises:
       - speaker: anjali
         script: এসো, স্যাম! আমাদের মণ্ডপ কেমন লাগছে?
         english: Come in, Sam! How do you like our pandal?
-      - intent: Say you have never seen such a beautiful image
+      - intent: Say you have never seen such a beautiful image of the goddess
         word: protima
         script: এত সুন্দর প্রতিমা আগে দেখিনি!
-        english: I’ve never seen such a beautiful image!
+        english: I’ve never seen such a beautiful image of the goddess!
         distractors:
           - script: এই প্রতিমা তো আগেও দেখেছি!
             english: But I’ve seen this image before!

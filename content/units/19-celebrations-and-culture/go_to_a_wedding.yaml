@@ -4,7 +4,7 @@ goal: Congratulate a couple and their family.
 grammar: []
 tip:
   title: Telling someone they look wonderful.
-  text: 'The person you admire takes *-ke*, and the verb is always *lagchhe*: *tomake khub shundôr lagchhe*, “you look beautiful.” Congratulations use the same ending, with no verb at all: *apnader dujônke obhinôndôn*, “congratulations to you both.”'
+  text: 'The person you admire takes *-ke*, and the verb stays *lagchhe* whoever it is: *tomake khub shundôr lagchhe*, “you look beautiful.” Congratulations use the same ending, with no verb at all: *apnader dujônke obhinôndôn*, “congratulations to you both.”'
 words:
   - id: bor
     script: বর
@@ -27,7 +27,7 @@ words:
     synonyms: [stri]
     forms:
       - { script: বউয়ের, romanization: bouyer, english: the bride’s }
-    usageNote: A bride or newlywed is *notun bou*. *amar bou* is fine among friends, but for an elder’s wife use *stri*.
+    usageNote: A newlywed is *notun bou*, and at the ceremony the bride is also called *kone*. *amar bou* is fine among friends, but for an elder’s wife use *stri*.
     culturalNote: The groom’s family welcomes her with a reception called *boubhat*, “bride’s rice.” Red is the classic color for her wedding sari.
     examples:
       - id: go_to_a_wedding_bou_1
@@ -83,7 +83,7 @@ words:
     usageNote: It takes polite verbs and is counted with *-jôn*. At home, many Muslim families say *mehman* instead.
     culturalNote: Several hundred guests is an ordinary wedding, and they eat in successive sittings. The hosts walk between the tables to see that everyone has enough.
     examples:
-      - script: কয়জন অতিথি আসবেন?
+      - script: <কয়জন|কজন> অতিথি আসবেন?
         english: How many guests are coming?
       - script: আপনি আমাদের অতিথি, বসুন।
         english: You’re (polite) our guest, please sit down.
@@ -134,8 +134,8 @@ exercises:
     setting: Your neighbor welcomes you to his daughter’s wedding
     turns:
       - speaker: neighbor
-        script: আসুন, আসুন! এই আমার মেয়ে, আজকের নতুন বউ।
-        english: Come in, come in! This is my daughter, today’s bride.
+        script: আসুন, আসুন! ওই দেখুন, আমার মেয়ে বউ সেজেছে।
+        english: Come in, come in! Look, there’s my daughter, dressed as a bride.
       - intent: Congratulate the family and say the bride looks beautiful
         word: obhinondon
         script: আপনাদের অভিনন্দন! বউকে খুব সুন্দর লাগছে।
@@ -144,8 +144,8 @@ exercises:
           - script: আপনাদের অভিনন্দন! বউকে খুব ক্লান্ত লাগছে।
             english: Congratulations to you all (polite)! The bride looks very tired.
       - speaker: neighbor
-        script: ধন্যবাদ! সকাল থেকে@theke সাজছে। অতিথিরাও সবাই এসে গেছেন।
-        english: Thank you! She’s been getting dressed since morning. All the guests have arrived too.
+        script: ধন্যবাদ! তিন ঘণ্টা ধরে@dhore সেজেছে। অতিথিরাও সবাই এসে গেছেন।
+        english: Thank you! She spent three hours getting ready. All the guests have arrived too.
       - intent: Ask whether the groom hasn’t come yet
         word: bor
         script: বর কি এখনো আসেননি?

@@ -46,7 +46,7 @@ words:
     examples:
       - script: শ্রাবণ মাসে সারাদিন বৃষ্টি হয়।
         english: It rains all day in Srabon.
-      - script: শ্রাবণের আকাশ মেঘে ভরা।
+      - script: শ্রাবণের আকাশ মেঘে ভরা@glossary।
         english: The Srabon sky is full of clouds.
   - id: bhadro
     script: ভাদ্র
@@ -58,7 +58,7 @@ words:
     examples:
       - script: ভাদ্র মাসের গরমে খুব কষ্ট হয়।
         english: The heat of Bhadro is hard to bear.
-      - script: ভাদ্র মাসেও নদী ভরা থাকে।
+      - script: ভাদ্র মাসেও নদী ভরা@glossary থাকে।
         english: The rivers are still full in Bhadro.
   - id: ashshin
     script: আশ্বিন
@@ -118,7 +118,7 @@ words:
     usageNote: Do not confuse it with *shôngskrito*, the Sanskrit language. The adjective “cultural” is *shangskritik*.
     culturalNote: It calls to mind songs, poetry and theater above all. Hardly a school or office celebration goes by without a cultural program.
     examples:
-      - script: আমি বাংলার সংস্কৃতি জানতে চাই।
+      - script: আমি বাংলার@glossary সংস্কৃতি জানতে চাই।
         english: I want to learn about the culture of Bengal.
       - script: গান@gan আমাদের সংস্কৃতির প্রাণ।
         english: Song is the soul of our culture.

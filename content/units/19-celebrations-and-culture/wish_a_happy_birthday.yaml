@@ -12,7 +12,7 @@ words:
     english: birthday
     partOfSpeech: noun
     usageNote: The greeting is *shubho jônmodin*. For “on my birthday,” say *amar jônmodine*.
-    culturalNote: Children’s parties have cake and the English birthday song. Among adult friends, it is the person with the birthday who treats everyone else.
+    culturalNote: Children’s parties often have cake and the English birthday song. Among adult friends, it is usually the person with the birthday who treats everyone else.
     examples:
       - script: শুভ জন্মদিন! দিনটা ভালো কাটুক।
         english: Happy birthday! May you have a good day.
@@ -128,7 +128,7 @@ exercises:
       english: I give my blessing, may everyone be well.
     words: [ashirbad]
     gap: থাকুক
-    distractors: [থাকত, থাকি, থাকতাম]
+    distractors: [থাকত, থাকছে, থাকতাম]
   - type: dialogue
     setting: Mita’s birthday, with the whole family at home
     turns:
