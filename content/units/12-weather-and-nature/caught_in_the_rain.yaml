@@ -157,5 +157,5 @@ exercises:
           - script: তাহলে ছাদে যাই, ভিজতে চাই।
             english: Then I’ll go up to the roof. I want to get wet.
       - speaker: anjali
-        script: এই তো ভালো কথা। আমি চা করছি।
-        english: That’s more like it. I’ll make tea.
+        script: সেটাই ভালো। আমি চা করছি।
+        english: That would be best. I’ll make tea.

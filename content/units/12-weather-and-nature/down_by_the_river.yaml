@@ -61,7 +61,7 @@ words:
     english: flower
     partOfSpeech: noun
     usageNote: 'It often follows the flower’s own name, as in *golap ful*, a rose. Blooming has a special verb: *ful fuṭechhe*.'
-    culturalNote: The water lily is Bangladesh’s national flower and the night-blooming *shiuli* is West Bengal’s. Marigolds decorate weddings on both sides of the border.
+    culturalNote: The water lily is Bangladesh’s national flower and the night-blooming *shiuli* is West Bengal’s state flower. Marigolds decorate weddings on both sides of the border.
     examples:
       - script: এই ফুলগুলো আপনার জন্য।
         english: These flowers are for you.
@@ -140,8 +140,8 @@ exercises:
           - script: গ্রামে কবে যেতে হবে?
             english: When do we have to go to the village?
       - speaker: karim
-        script: বরিশাল থেকে@theke <নৌকায়|নৌকোয়> দুই ঘণ্টা। আর এটা আমাদের পুকুর।
-        english: Two hours by boat from Barishal. And this is our pond.
+        script: বরিশাল থেকে@theke লঞ্চে দুই ঘণ্টা। আর এটা আমাদের পুকুর।
+        english: Two hours by ferry from Barishal. And this is our pond.
       - intent: Ask whether there are fish in the pond
         word: pukur
         script: পুকুরে কি মাছ আছে?

@@ -14,7 +14,7 @@ words:
     usageNote: Use it when naming or comparing seasons. To ask “which season,” say *kon ritu*.
     culturalNote: 'Bengal counts six seasons of two months each: summer, monsoon, early autumn, late autumn, winter and spring. Children learn them by heart in order.'
     examples:
-      - script: বাংলাদেশে ছয়টা ঋতু।
+      - script: বাংলাদেশে <ছয়টা|ছটা> ঋতু।
         english: Bangladesh has six seasons.
       - script: কোন ঋতু আপনার ভালো লাগে?
         english: Which season do you like?
@@ -49,7 +49,7 @@ words:
     english: winter, chill
     partOfSpeech: noun
     synonyms: [thanda, shordi]
-    usageNote: 'It is the season and also feeling chilly: *amar shit korchhe* or *shit lagchhe*. Cold tea or water is *ṭhanḍa*, never *shit*.'
+    usageNote: 'Say it like “sheet,” with a soft t. It is the season and also feeling chilly, as in *amar shit korchhe*, but cold tea or water is *ṭhanḍa*.'
     culturalNote: The short, mild winter is the time for weddings, picnics, date-palm molasses and homemade rice cakes.
     examples:
       - script: আমার একটু শীত করছে।
@@ -96,8 +96,8 @@ exercises:
     distractors:
       - script: শীতে দিন@din ছোট হয়।
         english: The days get shorter in winter.
-      - script: গ্রীষ্মে রাত ছোট হয়।
-        english: The nights get shorter in summer.
+      - script: শীতে রাত বড় হয়।
+        english: The nights get longer in winter.
       - script: বসন্তে দিন@din বড় হয়।
         english: The days get longer in spring.
   - type: fillBlank
@@ -106,7 +106,7 @@ exercises:
       english: In the monsoon there’s a lot of water on the streets.
     words: [borsha]
     gap: বর্ষায়
-    distractors: [বর্ষার, বর্ষাকে]
+    distractors: [বর্ষাটা, বর্ষাকে]
   - type: listening
     sentence:
       script: এই বছর শীত কম পড়েছে।
@@ -121,11 +121,11 @@ exercises:
         english: It wasn’t very hot last year.
   - type: sentenceBuilding
     sentence:
-      script: আপনার প্রিয় ঋতু কোনটা?
-      english: Which is your favorite season? (polite)
+      script: আমার প্রিয় ঋতু বসন্ত।
+      english: My favorite season is spring.
     words: [priyo, ritu]
     placedTileCount: 1
-    spareTiles: [কে, কোথায়]
+    spareTiles: [বর্ষা, বসন্তে]
   - type: fillBlank
     sentence:
       script: শীতের পরে@pore বসন্ত আসে।

@@ -85,7 +85,7 @@ words:
     examples:
       - script: তুলি@name হাতি দেখতে চায়।
         english: Tuli wants to see an elephant.
-      - script: হাতির কান অনেক বড়।
+      - script: হাতির কান খুব বড়।
         english: An elephant’s ears are very big.
   - id: chhagol
     script: ছাগল

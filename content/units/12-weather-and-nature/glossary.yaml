@@ -1,0 +1,2 @@
+forms:
+  - { word: bheja, script: ভেজা, romanization: bheja, english: 'wet, to get wet' }
