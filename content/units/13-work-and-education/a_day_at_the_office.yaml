@@ -88,8 +88,8 @@ words:
         english: Please write with a black pen.
 exercises:
   - type: listening
-    word: miting
-    distractors: [klas, tikit, ofish]
+    word: brihoshpotibar
+    distractors: [shombar, shukrobar, robibar]
   - type: matching
     words: [shombar, brihoshpotibar, shukrobar, robibar]
   - type: flashcard

@@ -4,7 +4,7 @@ goal: Ask a teacher for help with a word.
 grammar: [causative]
 tip:
   title: Add -no to make someone else do it.
-  text: 'Many verbs have a partner in *-ano* that means causing the action: *bojha*, understand, gives *bojhano*, explain, just as *dêkha* gives *dêkhano*. These verbs keep their a before most endings, so *bujhi* is “I understand” and *bojhai* is “I explain.” Their participle ends in *-iye*, as in the handy request *ekṭu bujhiye din*, “please explain.”'
+  text: 'Many verbs have a partner in *-ano* that means causing the action: *bojha*, understand, gives *bojhano*, explain, just as *dêkha*, see, gives *dêkhano*, show. These verbs keep their a before most endings, so *bujhi* is “I understand” and *bojhai* is “I explain.” Their participle ends in *-iye*, as in the handy request *ekṭu bujhiye din*, “please explain.”'
 words:
   - id: klas
     script: ক্লাস
@@ -29,7 +29,7 @@ words:
     examples:
       - script: বাংলা খুব মিষ্টি ভাষা।
         english: Bengali is a very sweet language.
-      - script: আপনি কয়টা ভাষা জানেন?
+      - script: আপনি <কয়টা|কটা> ভাষা জানেন?
         english: How many languages do you know? (polite)
   - id: shobdo
     script: শব্দ
@@ -67,7 +67,7 @@ words:
     synonyms: [shokto]
     searchTerms: [hard]
     usageNote: 'It follows a verbal noun to say that something is hard to do: *bôla koṭhin*, hard to say. For a hard bed or hard bread, use *shôkto*.'
-    culturalNote: Once people hear you speak, expect to be asked whether you find Bengali *koṭhin*. A cheerful *ekṭu ekṭu*, “a little,” goes down well.
+    culturalNote: Once people hear you speak, expect to be asked whether you find Bengali *koṭhin*. A cheerful *ekṭu koṭhin*, “a little hard,” goes down well.
     examples:
       - script: বাংলা লেখা একটু কঠিন।
         english: Writing Bengali is a little difficult.

@@ -4,14 +4,14 @@ goal: Ask what and where someone studies.
 grammar: []
 tip:
   title: To study is to read, and to teach is to make someone read.
-  text: '*pôṛa* means both “read” and “study,” and its partner *pôṛano* means “teach.” Listen for the extra a: *ami itihash poṛi* is “I study history,” but *ami itihash pôṛai* is “I teach history.” Speak of a teacher who is not present as *tini*, with the same verb ending as *apni*.'
+  text: '*pôṛa* means both “read” and “study,” and its partner *pôṛano* means “teach.” Listen for the extra a: *ami itihash poṛi* is “I study history,” but *ami itihash pôṛai* is “I teach history.” A teacher who is not present is *tini*, or *uni* in casual talk, and takes the same verb ending as *apni*.'
 words:
   - id: skul
     script: স্কুল
     romanization: skul
     english: school
     partOfSpeech: noun
-    usageNote: To attend a school is *skule pôṛa*, literally to read at it. It is never used for a university, as it is in American English.
+    usageNote: To attend a school is *skule pôṛa*, literally to read at it. Unlike the American “school,” it never means a university.
     culturalNote: Most schoolchildren wear uniforms. Families distinguish Bengali-medium from English-medium schools by the language of the lessons.
     examples:
       - script: আমার মেয়ে স্কুলে পড়ে@pora_read:pôṛe।
@@ -41,8 +41,7 @@ words:
     usageNote: 'A female student is *chhatri*, and *chhatro-chhatri* means students in general. The subject takes the possessive: *itihasher chhatro*.'
     culturalNote: Students led the 1952 movement for the Bengali language in Dhaka, and they remain a force in politics on both sides of the border.
     examples:
-      - id: school_and_college_chhatro_1
-        script: তানভীর খুব ভালো ছাত্র।
+      - script: তানভীর খুব ভালো ছাত্র।
         english: Tanvir is a very good student.
       - script: আমি ইতিহাসের ছাত্রী।
         english: I’m a history student. (said by a woman)
@@ -64,7 +63,7 @@ words:
     romanization: itihash
     english: history
     partOfSpeech: noun
-    usageNote: 'Whatever the history is of comes first, in the possessive: *bangladesher itihash*. Both the t and the h are pronounced, with a vowel between them.'
+    usageNote: 'Whatever the history is of comes first, in the possessive: *bangladesher itihash*. To be good at the subject is *itihashe bhalo*.'
     culturalNote: Many family histories turn on 1947, when Bengal was partitioned, or 1971, the year of Bangladesh’s Liberation War. Let older people choose how much to tell.
     examples:
       - script: মিতা ইতিহাস পড়ায়@porano।
@@ -105,8 +104,8 @@ words:
         english: I know her.
 exercises:
   - type: multipleChoice
-    word: skul
-    distractors: [ofish, bishshobiddaloy, kompani]
+    word: chhatro
+    distractors: [shikkhok, bondhu, daktar]
   - type: flashcard
     word: bishshobiddaloy
   - type: matching
@@ -142,10 +141,12 @@ exercises:
     placedTileCount: 1
     spareTiles: [পড়াই]
   - type: sentenceBuilding
-    sentence: school_and_college_chhatro_1
-    words: [chhatro]
+    sentence:
+      script: আমার ভাই ইতিহাসের ছাত্র।
+      english: My brother is a history student.
+    words: [chhatro, itihash]
     placedTileCount: 1
-    spareTiles: [শিক্ষক]
+    spareTiles: [শিক্ষক, ছাত্রী]
   - type: dialogue
     setting: Tanvir is at home on a weekday morning
     turns:
@@ -171,8 +172,8 @@ exercises:
           - script: তোমার শিক্ষক কোথায়?
             english: Where is your teacher? (familiar)
       - speaker: tanvir
-        script: তিনি দারুণ পড়ান। কিন্তু সকাল আটটায়!
-        english: He teaches brilliantly. But at eight in the morning!
+        script: দারুণ পড়ান। কিন্তু তাঁর ক্লাস রোজ সকাল আটটায়!
+        english: He teaches brilliantly. But his class is at eight every morning!
       - intent: Point out that it is already nine
         word: baja
         sentence:

@@ -64,7 +64,7 @@ words:
     english: company
     partOfSpeech: noun
     synonyms: [bebsha]
-    usageNote: It ends in a vowel, so “at a company” is *kompanite*. It means only a firm, never the company of friends.
+    usageNote: It ends in a vowel, so “at a company” is *kompanite*. For a business that you run yourself, *bêbsha* is the usual word.
     culturalNote: 'Shoppers also use it for a brand: *kon kompanir?* asks who made a fan, a phone or a medicine.'
     examples:
       - id: what_do_you_do_kompani_1
@@ -131,8 +131,8 @@ exercises:
   - type: sentenceBuilding
     sentence: what_do_you_do_kompani_1
     words: [kompani]
-    placedTileCount: 1
-    spareTiles: [করেন, কোম্পানির]
+    placedTileCount: 2
+    spareTiles: [করেন, ব্যবসা]
   - type: dialogue
     setting: Chatting on a long train ride
     turns:

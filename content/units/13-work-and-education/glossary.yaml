@@ -1,0 +1,2 @@
+forms:
+  - { word: she, script: তার, romanization: tar, english: 'his, her, of that' }
