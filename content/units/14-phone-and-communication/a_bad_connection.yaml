@@ -39,7 +39,7 @@ words:
     partOfSpeech: noun
     synonyms: [shobdo]
     usageNote: It covers noise, the volume of a device and the sound of a voice on a call. *awaj kômano* is to turn the sound down.
-    culturalNote: City drivers honk to announce themselves rather than in anger, so calls from the street often begin with an apology for the *awaj*.
+    culturalNote: City drivers honk to announce themselves, not only in anger, so expect plenty of *awaj* on any call from the street.
     examples:
       - id: a_bad_connection_awaj_1
         script: এখানে খুব আওয়াজ হচ্ছে।
@@ -139,7 +139,7 @@ exercises:
   - type: sentenceBuilding
     sentence:
       script: আরেকটু জোরে বলুন।
-      english: Please speak a bit louder still.
+      english: Please speak a bit louder.
     words: [jore]
     spareTiles: [আস্তে]
   - type: dialogue

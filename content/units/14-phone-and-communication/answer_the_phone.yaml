@@ -81,7 +81,7 @@ words:
     romanization: kichhukkhôn
     english: a while
     partOfSpeech: adverb
-    usageNote: Add *pôre* for “in a while” and *age* for “a while ago.” It shares its ending with *kôtokkhon*, “how long.”
+    usageNote: Add *pôre* for “in a while” and *age* for “a while ago.” Alone it means “for a while,” as in *kichhukkhôn boshun*.
     culturalNote: It commits the speaker to nothing exact. If a receptionist asks you to sit for *kichhukkhôn*, it is not rude to ask how long.
     examples:
       - id: answer_the_phone_kichhukkhon_1
@@ -93,8 +93,8 @@ exercises:
   - type: flashcard
     word: helo
   - type: multipleChoice
-    word: nombor
-    distractors: [thikana, nam, fon]
+    word: kotha_bola
+    distractors: [shona, lekha, jiggesh_kora]
   - type: listening
     word: kichhukkhon
     distractors: [shobshomoy, eimatro, taratari]
@@ -127,6 +127,7 @@ exercises:
   - type: sentenceBuilding
     sentence: answer_the_phone_kichhukkhon_1
     words: [kichhukkhon]
+    placedTileCount: 1
     spareTiles: [আগে, করব]
   - type: dialogue
     setting: You call Rina, and someone else picks up

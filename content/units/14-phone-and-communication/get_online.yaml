@@ -4,7 +4,7 @@ goal: Buy a SIM card and ask for the Wi-Fi.
 grammar: []
 tip:
   title: Ask whether it “will go.”
-  text: To find out whether something is possible or allowed, put *jabe* after a verbal noun. *sim pawa jabe?* asks “can I get a SIM card here?”, and *eṭa bêbohar kôra jabe?* asks “may I use this?” The answer is often just *jabe* or *jabe na*.
+  text: To find out whether something is possible or allowed, put *jabe* after a verbal noun. *sim pawa jabe?* asks “can I get a SIM card?”, and *eṭa bêbohar kôra jabe?* asks “may I use this?” The answer is often just *jabe* or *jabe na*.
 words:
   - id: sim
     script: সিম
@@ -39,11 +39,13 @@ words:
     english: password
     partOfSpeech: noun
     usageNote: Add *-ṭa* when you mean a particular one. Entering a password is “giving” it, with *dewa*.
-    culturalNote: Cafés and hotels often give out the Wi-Fi password only on request. Ask to have it written down, since it may be a Bengali word in an unexpected spelling.
+    culturalNote: Cafés and hotels often give out the Wi-Fi password only on request. Its letters and digits are spelled out in English, even in the middle of a Bengali sentence.
     examples:
-      - script: পাসওয়ার্ডটা একটু বলবেন?
+      - id: get_online_pasward_1
+        script: পাসওয়ার্ডটা একটু বলবেন?
         english: Could you tell me the password? (polite)
-      - script: আমি পাসওয়ার্ড ভুলে@bhola গেছি।
+      - id: get_online_pasward_2
+        script: আমি পাসওয়ার্ড ভুলে@bhola গেছি।
         english: I’ve forgotten the password.
   - id: charj
     script: চার্জ
@@ -86,16 +88,23 @@ words:
       - script: আপনি কোন সিম ব্যবহার করেন?
         english: Which SIM card do you use? (polite)
 exercises:
-  - type: listening
-    word: sim
-    distractors: [fon, mesej, charj]
   - type: flashcard
     word: bebohar_kora
   - type: multipleChoice
     word: noshto
     distractors: [purono, dami, notun]
   - type: matching
-    words: [sim, intarnet, pasward, charj, netwark]
+    words: [sim, intarnet, charj, noshto, bebohar_kora]
+  - type: multipleChoice
+    sentence: get_online_pasward_1
+    words: [pasward]
+    optionLanguage: bengali
+    distractors:
+      - get_online_pasward_2
+      - script: পাসওয়ার্ডটা কাজ করছে না।
+        english: The password isn’t working.
+      - script: পাসওয়ার্ডটা আমি বলব?
+        english: Shall I tell you the password?
   - type: listening
     sentence: get_online_charj_1
     words: [charj]

@@ -24,7 +24,7 @@ words:
       - id: leave_a_message_je_1
         script: রিনা বলেছে যে ও আসবে।
         english: Rina said that she would come.
-      - script: ওকে বলবেন যে আমি ফোন করেছি।
+      - script: ওকে বলবেন যে আমি ফোন করেছিলাম।
         english: Please tell her that I called.
   - id: mesej
     script: মেসেজ
@@ -105,8 +105,8 @@ exercises:
   - type: flashcard
     word: pathano
   - type: listening
-    word: mesej
-    distractors: [fon, miting, nombor]
+    word: janano
+    distractors: [pathano, bhola, porano]
   - type: multipleChoice
     word: bhola
     optionLanguage: bengali
@@ -148,7 +148,7 @@ exercises:
   - type: sentenceBuilding
     sentence: leave_a_message_bhola_1
     words: [bhola]
-    placedTileCount: 1
+    placedTileCount: 2
     spareTiles: [গেছেন]
   - type: dialogue
     setting: Rina’s father answers her phone

@@ -84,7 +84,7 @@ words:
     english: mother-in-law
     partOfSpeech: noun
     usageNote: It describes the relationship; you address her as *ma* or *amma*. Both parents-in-law together are *shoshur-shashuṛi*.
-    culturalNote: On Jamai Shashthi in early summer, Hindu mothers-in-law bless their sons-in-law and serve them a feast of fish and mangoes.
+    culturalNote: On Jamai Shashthi, in May or June, Hindu mothers-in-law bless their sons-in-law and serve them a feast of fish and mangoes.
     examples:
       - script: আমার শাশুড়ি দারুণ রান্না করেন।
         english: My mother-in-law is a wonderful cook.
