@@ -14,9 +14,11 @@ words:
     usageNote: “At” or “to” a restaurant is *resṭurenṭe*. Signs often use another form, *restorã*.
     culturalNote: A simple place serving rice and curry is commonly called a *hoṭel*, even though it has no rooms.
     examples:
-      - script: কাছে কোনো ভালো রেস্টুরেন্ট আছে?
+      - id: get_a_table_resturent_1
+        script: কাছে কোনো ভালো রেস্টুরেন্ট আছে?
         english: Is there a good restaurant nearby?
-      - script: আজ আমরা রেস্টুরেন্টে খাব।
+      - id: get_a_table_resturent_2
+        script: আজ আমরা রেস্টুরেন্টে খাব।
         english: We’re eating at a restaurant today.
   - id: jayga
     script: জায়গা
@@ -42,7 +44,8 @@ words:
       - id: get_a_table_menu_1
         script: মেনুটা একটু দেবেন?
         english: Could I have the menu? (polite)
-      - script: মেনুতে কী কী আছে?
+      - id: get_a_table_menu_2
+        script: মেনুতে কী কী আছে?
         english: What’s on the menu?
   - id: ordar
     script: অর্ডার
@@ -87,15 +90,21 @@ words:
 exercises:
   - type: flashcard
     word: jayga
-  - type: listening
-    word: resturent
-    distractors: [steshon, bishshobiddaloy, farmesi]
   - type: multipleChoice
     word: botol
     optionLanguage: bengali
     distractors: [glas, kap, chamoch]
   - type: matching
-    words: [menu, ordar, glas, botol, resturent]
+    words: [menu, ordar, glas, jayga, chamoch]
+  - type: multipleChoice
+    sentence: get_a_table_resturent_1
+    words: [resturent]
+    distractors:
+      - get_a_table_resturent_2
+      - script: রেস্টুরেন্টটা কি অনেক দূরে?
+        english: Is the restaurant very far?
+      - script: রেস্টুরেন্টে কোনো জায়গা নেই।
+        english: There’s no room at the restaurant.
   - type: listening
     sentence: get_a_table_menu_1
     words: [menu]
@@ -103,16 +112,16 @@ exercises:
       - get_a_table_glas_1
       - script: চামচটা একটু দেবেন?
         english: Could I have the spoon? (polite)
-      - script: টেবিলটা একটু পরিষ্কার করবেন?
-        english: Could you clean the table? (polite)
+      - get_a_table_menu_2
   - type: fillBlank
     sentence: get_a_table_jayga_1
     words: [jayga]
     gap: দুজনের
-    distractors: [দুটো, তিনজনের]
+    distractors: [দুজনকে, তিনজনের]
   - type: sentenceBuilding
     sentence: get_a_table_botol_1
     words: [botol]
+    placedTileCount: 1
     spareTiles: [গ্লাস]
   - type: fillBlank
     sentence: get_a_table_ordar_2
@@ -122,13 +131,13 @@ exercises:
   - type: sentenceBuilding
     sentence: get_a_table_glas_2
     words: [glas]
-    placedTileCount: 2
+    placedTileCount: 3
     spareTiles: [বোতল, খান]
   - type: dialogue
     setting: At a busy restaurant at lunchtime
     turns:
       - speaker: waiter
-        script: আসুন, আসুন। আপনারা কয়জন?
+        script: আসুন, আসুন। আপনারা <কয়জন|কজন>?
         english: Come in, come in. How many are you?
       - intent: Ask whether there is room for three
         word: jayga

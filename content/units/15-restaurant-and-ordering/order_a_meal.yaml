@@ -4,7 +4,7 @@ goal: Order main dishes for the table.
 grammar: []
 tip:
   title: Name a dish by what it is made of.
-  text: 'The main ingredient comes first, in the possessive: *murgir mangsho* is chicken, and *machher tôrkari* is fish curry. Count servings with *pleṭ* and single pieces with *-ṭa*, then finish with *din*: *êk pleṭ bhat ar charṭa ruṭi din*.'
+  text: 'The main ingredient comes first, in the possessive: *murgir mangsho* is chicken, and *machher tôrkari* is fish curry. Count servings with *pleṭ* and single pieces with *-ṭa*, then finish with *din*: *êk pleṭ bhat ar duṭo ruṭi din*.'
 words:
   - id: mangsho
     script: মাংস
@@ -52,7 +52,7 @@ words:
     romanization: biriyani
     english: biryani
     partOfSpeech: noun
-    usageNote: Order it by the *pleṭ*. Many shops also sell a half portion, *haf pleṭ*, which is plenty for one.
+    usageNote: Order it by the *pleṭ*. Many shops also sell a half portion, *haf pleṭ*.
     culturalNote: Dhaka is proud of its *kacchi*, in which raw marinated goat cooks together with the rice. Kolkata’s version is lighter in spice and is judged by its potato.
     examples:
       - id: order_a_meal_biriyani_1
@@ -128,6 +128,7 @@ exercises:
   - type: sentenceBuilding
     sentence: order_a_meal_biriyani_1
     words: [biriyani, plet]
+    placedTileCount: 1
     spareTiles: [গ্লাস]
   - type: listening
     sentence: order_a_meal_ilish_2
@@ -157,7 +158,7 @@ exercises:
         distractors:
           - script: দুই প্লেট ভাত আর মুরগি দিন@dewa।
             english: Two plates of rice and chicken, please.
-          - script: চারটা রুটি আর ইলিশ দিন@dewa।
+          - script: <চারটা|চারটে> রুটি আর ইলিশ দিন@dewa।
             english: Four flatbreads and hilsa, please.
       - speaker: waiter
         script: আর কিছু লাগবে?

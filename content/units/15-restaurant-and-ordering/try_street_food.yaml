@@ -142,12 +142,12 @@ exercises:
         word: shingara
         sentence: try_street_food_shingara_1
         distractors:
-          - script: শিঙাড়া কয়টা আছে?
+          - script: শিঙাড়া <কয়টা|কটা> আছে?
             english: How many samosas are there?
           - script: মুড়ি কত করে@kore?
             english: How much is a serving of puffed rice?
       - speaker: shopkeeper
-        script: দশ টাকা করে@kore। কয়টা দেব?
+        script: দশ টাকা করে@kore। <কয়টা|কটা> দেব?
         english: Ten <taka|rupees> each. How many shall I give you?
       - intent: Ask for two each
         word: dui

@@ -58,7 +58,7 @@ words:
     usageNote: A ripe one is *paka kôla*; the green *kãchkôla* is cooked as a vegetable. In Bangladesh they are priced by the *hali*, a set of four.
     culturalNote: 'Little of the plant is wasted: the flower and the stem are cooked, and the leaves serve as plates and as wrappers for steaming fish.'
     examples:
-      - script: চারটা কলা দিন@dewa।
+      - script: <চারটা|চারটে> কলা দিন@dewa।
         english: Four bananas, please.
       - script: সকালে রুটি আর কলা খেয়েছি।
         english: I had flatbread and a banana this morning.
