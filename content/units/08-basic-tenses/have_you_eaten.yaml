@@ -160,7 +160,7 @@ exercises:
             english: I’ve just had rice. I’m not hungry.
       - speaker: salma
         script: শুধু চা! বসো, রান্না এইমাত্র শেষ হয়েছে।
-        english: Only tea! Sit down, the cooking has just finished.
+        english: Only tea! Sit down, I’ve just finished cooking.
       - intent: Ask what she has cooked
         word: ranna_kora
         script: কী রান্না করেছেন?
@@ -171,5 +171,5 @@ exercises:
           - script: কোথায় রান্না করেছেন?
             english: Where did you cook? (polite)
       - speaker: salma
-        script: বেশি কিছু না। ডাল, মাছ আর পাঁচটা ছোট জিনিস। শুরু করো!
-        english: Nothing much. Dal, fish and five little things. Go ahead and start!
+        script: বেশি কিছু না। ডাল, সবজি, ডিম, মাছ, মাংস আর মিষ্টি। শুরু করো!
+        english: Nothing much. Dal, vegetables, eggs, fish, meat and sweets. Go ahead and start!

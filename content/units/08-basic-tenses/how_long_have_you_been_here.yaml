@@ -27,7 +27,7 @@ words:
     culturalNote: The Bengali year begins in mid-April with Pohela Boishakh, when people put on new clothes and shopkeepers open fresh account books.
     examples:
       - id: how_long_have_you_been_here_two_years_ago
-        script: দুই বছর আগে এসেছি।
+        script: <দুই|দু> বছর আগে এসেছি।
         english: I came two years ago.
       - script: আমরা বছরে একবার দেশে যাই।
         english: We go back to our home country once a year.
@@ -92,9 +92,9 @@ exercises:
     sentence: how_long_have_you_been_here_two_years_ago
     words: [bochhor]
     distractors:
-      - script: দুই মাস আগে এসেছি।
+      - script: <দুই|দু> মাস আগে এসেছি।
         english: I came two months ago.
-      - script: দুই বছর পরে@pore আসব।
+      - script: <দুই|দু> বছর পরে@pore আসব।
         english: I’ll come in two years.
       - script: দশ বছর আগে এসেছি।
         english: I came ten years ago.
@@ -147,7 +147,7 @@ exercises:
           - script: ছয় বছর ধরে@dhore বাংলা শিখছি।
             english: I’ve been learning Bengali for six years.
           - script: ছয় মাস পরে@pore বাংলা শিখব।
-            english: I’ll learn Bengali in six months.
+            english: I’ll learn Bengali six months from now.
       - speaker: neighbor
         script: সত্যি? এখানে আর কতদিন আছেন?
         english: Really? How much longer are you here?

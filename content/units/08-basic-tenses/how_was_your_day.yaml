@@ -14,7 +14,7 @@ words:
     forms:
       - { script: গতকাল, romanization: gôtokal, english: yesterday }
     usageNote: 'It stands before a time word: *gôto shôptahe*, “last week.” The last one in a series is *shesh* instead.'
-    culturalNote: In conversation people mostly say plain *kal* and let the verb show the direction. *gôtokal* is for the news, or for when a mix-up would matter.
+    culturalNote: Plain *kal* is enough for “yesterday,” since the verb shows the direction. The explicit *gôtokal* is everyday speech in Bangladesh and sounds a little more formal in Kolkata.
     examples:
       - script: গত সপ্তাহে ঢাকায় ছিলাম।
         english: I was in Dhaka last week.

@@ -150,11 +150,11 @@ exercises:
     spareTiles: [করিনি, লিখতে]
   - type: sentenceBuilding
     sentence:
-      script: সিনেমা এখনো শুরু হয়নি।
-      english: The movie hasn’t started yet.
+      script: আমি এখনো কাজ শুরু করিনি।
+      english: I haven’t started work yet.
     words: [ekhono, shuru]
-    placedTileCount: 1
-    spareTiles: [শেষ, হয়েছে]
+    placedTileCount: 2
+    spareTiles: [শেষ, করেছি]
   - type: dialogue
     setting: Bimal is choosing a film for the evening
     turns:

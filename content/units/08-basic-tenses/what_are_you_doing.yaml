@@ -13,7 +13,7 @@ words:
     partOfSpeech: verb
     synonyms: [shekha]
     usageNote: '*boi poṛchhi* is “I’m reading a book,” and plain *poṛchhi* is often “I’m studying.” When the subject is rain or a dropped cup, the same verb means “to fall.”'
-    culturalNote: Adults open a conversation with any child by asking *kon klase pôṛo?*, “which grade are you in?”
+    culturalNote: Adults often open a conversation with a child by asking *kon klase pôṛo?*, “which grade are you in?”
     examples:
       - script: একটা বই পড়ছি।
         english: I’m reading a book.
@@ -60,9 +60,9 @@ words:
   - id: khela
     script: খেলা
     romanization: khêla
-    english: to play
+    english: to play, game
     partOfSpeech: verb
-    searchTerms: [game]
+    searchTerms: [match, sport]
     usageNote: Use it for sports and games, never for instruments. It is also the noun “game,” so *khêla dêkha* is watching a match.
     culturalNote: When a big cricket or soccer match is on, passersby crowd around the television at a tea stall and ask one another the score.
     examples:
@@ -117,8 +117,8 @@ exercises:
     distractors: [পড়ছি, পড়ছ, পড়ছে]
   - type: fillBlank
     sentence:
-      script: তুলি@name ওর নাম লিখছে।
-      english: Tuli is writing her name.
+      script: তুলি@name বাংলায় নাম লিখছে।
+      english: Tuli is writing her name in Bengali.
     words: [lekha]
     gap: লিখছে
     distractors: [লিখছি, লিখছ, লিখবে]
