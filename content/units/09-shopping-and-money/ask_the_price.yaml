@@ -12,7 +12,7 @@ words:
     english: price
     partOfSpeech: noun
     searchTerms: [cost]
-    usageNote: 'A price is “much” or “little,” never “high” or “low”: *dam beshi*, *dam kôm*.'
+    usageNote: 'Where English calls a price high or low, everyday Bengali says “much” or “little”: *dam beshi*, *dam kôm*.'
     culturalNote: Asking what someone paid is ordinary small talk. Show off a purchase and you will be asked the price, then told whether you did well.
     examples:
       - script: এটার দাম কত?
@@ -101,7 +101,7 @@ words:
       - { script: পাঁচশো, romanization: pãchsho, english: five hundred }
       - { script: আটশো, romanization: aṭsho, english: eight hundred }
       - { script: দেড়শো, romanization: deṛsho, english: one hundred fifty }
-    usageNote: Swap *êk* for another number to get *dusho*, *tinsho* or *pãchsho*. One hundred fifty has a name of its own, *deṛsho*.
+    usageNote: Swap *êk* for another number to get *tinsho* or *pãchsho*; two hundred is *dusho* or, in Bangladesh, often *duisho*. One hundred fifty has a name of its own, *deṛsho*.
     culturalNote: '*êksho bar!*, “a hundred times!”, is a hearty way to say “absolutely.”'
     examples:
       - script: আমার কাছে একশো টাকা আছে।
@@ -143,7 +143,7 @@ exercises:
   - type: sentenceBuilding
     sentence: ask_the_price_want_to_buy
     words: [kena]
-    placedTileCount: 1
+    placedTileCount: 2
     spareTiles: [কিনব, চান]
   - type: fillBlank
     sentence:
@@ -156,8 +156,8 @@ exercises:
     setting: At a secondhand book stall
     turns:
       - speaker: shopkeeper
-        script: আসুন, কী কিনবেন?
-        english: Come on over. What would you like to buy?
+        script: আসুন, কী বই লাগবে?
+        english: Come on over. What book are you looking for?
       - intent: Ask the price of this book
         word: dam
         script: এই বইটার দাম কত?

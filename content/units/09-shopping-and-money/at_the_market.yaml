@@ -4,7 +4,7 @@ goal: Buy vegetables and eggs by weight or number.
 grammar: []
 tip:
   title: Amount, item, *din*.
-  text: 'Order by saying the amount, then the item, then *din*, with no word for “of”: *êk keji alu din*. A measure such as *keji* takes the place of the classifier, so you need *-ṭa* only for things sold by the piece: *chhôṭa ḍim*, “six eggs.” To ask the rate, say *alu kôto kore?*'
+  text: 'Order by saying the amount, then the item, then *din*, with no word for “of”: *êk keji alu din*. A measure such as *keji* takes the place of the classifier, so you need *-ṭa* only for things sold by the piece: *dôshṭa ḍim*, “ten eggs.” To ask the rate, say *alu kôto kore?*'
 words:
   - id: bajar
     script: বাজার
@@ -56,7 +56,7 @@ words:
     usageNote: 'In the names of dishes it comes first: *alu bhaja* is fried potato. Keep it apart from *alo*, “light.”'
     culturalNote: Mashed with mustard oil and chili, it is comfort food, called *alu bhôrta* in Bangladesh and *alu sheddho* in West Bengal. Kolkata’s biryani is famous for its big piece of potato.
     examples:
-      - script: আলু কত করে@kore?
+      - script: আলু কত করে@glossary?
         english: How much are the potatoes?
       - script: মাছে একটু আলু দিয়েছি।
         english: I’ve put a little potato in the fish curry.
@@ -81,7 +81,7 @@ words:
     culturalNote: In Bangladesh eggs are priced by the *hali*, a set of four, and in Kolkata often by the pair. *ghoṛar ḍim*, “a horse’s egg,” means “nothing at all” in both.
     examples:
       - id: at_the_market_six_eggs
-        script: ছটা ডিম দিন@dewa।
+        script: <ছয়টা|ছটা> ডিম দিন@dewa।
         english: Give me six eggs. (polite)
       - script: সকালে রোজ একটা ডিম খাই।
         english: I eat an egg every morning.
@@ -121,7 +121,7 @@ exercises:
     spareTiles: [আনব, ডিম]
   - type: sentenceBuilding
     sentence:
-      script: দুই কেজি আম দিন@dewa।
+      script: <দুই|দু> কেজি আম দিন@dewa।
       english: Give me two kilos of mangoes. (polite)
     words: [keji]
     placedTileCount: 1

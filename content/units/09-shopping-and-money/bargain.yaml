@@ -55,7 +55,7 @@ words:
     culturalNote: 'It is the number of exasperation: *hajar bar bolechhi*, “I’ve told you a thousand times.” In Dhaka the *j* often sounds like an English z.'
     examples:
       - id: bargain_two_thousand
-        script: এটার দাম দুই হাজার টাকা।
+        script: এটার দাম <দুই|দু> হাজার টাকা।
         english: This costs two thousand <taka|rupees>.
       - script: তোমাকে হাজার বার বলেছি!
         english: I’ve told you a thousand times! (familiar)
@@ -143,7 +143,7 @@ exercises:
       script: আমি এক হাজার টাকা দেব।
       english: I’ll pay one thousand <taka|rupees>.
     words: [hajar]
-    placedTileCount: 1
+    placedTileCount: 2
     spareTiles: [দেবেন, একশো]
   - type: dialogue
     setting: At a bag stall in New Market

@@ -77,7 +77,7 @@ words:
   - id: diye
     script: দিয়ে
     romanization: diye
-    english: by means of, using
+    english: by means of, using, via
     partOfSpeech: postposition
     synonyms: [shathe, kachhe]
     usageNote: Besides tools, it marks a route, as in *ei dôrja diye*, “through this door,” and what you eat a thing with.

@@ -55,8 +55,8 @@ words:
     culturalNote: A tailor takes your *map*, notes it in an order book and often staples a snip of your cloth to the receipt.
     examples:
       - id: try_it_on_my_size
-        script: এটা আমার মাপের হবে?
-        english: Do you have this in my size?
+        script: আমার মাপের <জুতা|জুতো> আছে?
+        english: Do you have shoes in my size?
       - script: মাপ একদম ঠিক আছে।
         english: The size is exactly right.
   - id: rokom
@@ -116,12 +116,12 @@ exercises:
     words: [map]
     optionLanguage: bengali
     distractors:
-      - script: এটা অন্য রঙের হবে?
-        english: Do you have this in another color?
-      - script: এটা আমার জন্য?
-        english: Is this for me?
-      - script: এটা কম দামে হবে?
-        english: Can I get this for less?
+      - script: অন্য রঙের <জুতা|জুতো> আছে?
+        english: Do you have shoes in another color?
+      - script: আমার মাপের পাঞ্জাবি আছে?
+        english: Do you have a kurta in my size?
+      - script: কম দামের <জুতা|জুতো> আছে?
+        english: Do you have inexpensive shoes?
   - type: fillBlank
     sentence: try_it_on_shoes_off
     words: [juta]
@@ -154,10 +154,10 @@ exercises:
         english: These have just come in. Do you like them?
       - intent: Ask to try them on
         word: pora_wear
-        script: একটু পরে@pora_wear:pore দেখতে পারি?
+        script: একবার পরে@pora_wear:pore দেখতে পারি?
         english: Can I try them on?
         distractors:
-          - script: একটু বদলে দিতে পারেন?
+          - script: এগুলো বদলে দিতে পারেন?
             english: Can you exchange them? (polite)
       - speaker: shopkeeper
         script: হ্যাঁ, বসুন। একটু হেঁটে দেখুন। ঠিক আছে?

@@ -99,7 +99,7 @@ words:
     usageNote: It equals a hundred *lakh*. Doubled, *koṭi koṭi* means “millions and millions.”
     culturalNote: It turns up in talk of budgets, populations and apartment prices. Where English says “millionaire,” Bengali says *koṭipoti*.
     examples:
-      - script: বাড়িটার দাম দুই কোটি টাকা।
+      - script: বাড়িটার দাম <দুই|দু> কোটি টাকা।
         english: The house costs twenty million <taka|rupees>.
       - script: কোটি কোটি মানুষ বাংলা বলে@bôle।
         english: Millions and millions of people speak Bengali.

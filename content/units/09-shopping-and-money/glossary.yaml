@@ -1,0 +1,2 @@
+entries:
+  - { script: করে, romanization: kore, english: 'each, at the rate of' }
