@@ -11,7 +11,7 @@ words:
     romanization: oshudh
     english: medicine
     partOfSpeech: noun
-    usageNote: 'You “eat” medicine, syrups included: *oshudh khawa*. With *newa*, “take,” you would only be picking it up.'
+    usageNote: 'You “eat” medicine, syrups included: *oshudh khawa*. Don’t translate “take” with *newa*, which suggests picking it up or buying it.'
     culturalNote: Tablets are commonly sold by the strip instead of the box, so you can buy just enough for the days prescribed.
     examples:
       - script: ওষুধ খেয়েছেন?
@@ -74,7 +74,7 @@ words:
     english: how, in what way
     partOfSpeech: adverb
     synonyms: [kemon]
-    usageNote: 'It asks about method and sits just before the verb: *kibhabe jabo?*, “how do I get there?” To ask how someone is, you still need *kêmon*.'
+    usageNote: 'It asks about method and usually sits just before the verb: *kibhabe jabo?*, “how do I get there?” To ask how someone is, you still need *kêmon*.'
     culturalNote: In relaxed talk, especially in Kolkata, *ki kore* does the same job. Asking how a dish is made is a sure way to please the cook.
     examples:
       - script: এটা কীভাবে খেতে হয়?
@@ -83,7 +83,7 @@ words:
         english: How did you hurt your foot?
 exercises:
   - { type: flashcard, word: oshudh }
-  - { type: listening, word: farmesi, distractors: [ofish, porikkha, chamoch] }
+  - { type: listening, word: chamoch, distractors: [chokh, chabi, oshudh] }
   - { type: matching, words: [khali, bela, chamoch, kibhabe, daktar] }
   - type: multipleChoice
     sentence:
@@ -95,7 +95,7 @@ exercises:
         english: Take three spoonfuls once a day. (polite)
       - script: তিন দিন@din এক কাপ খাবেন।
         english: Drink one cup for three days. (polite)
-      - script: দুই বেলা এক চামচ খাবেন।
+      - script: <দুই|দু> বেলা এক চামচ খাবেন।
         english: Take one spoonful twice a day. (polite)
   - type: listening
     sentence:
@@ -125,10 +125,10 @@ exercises:
     distractors: [খাবেন, খেয়েছ, খাব]
   - type: sentenceBuilding
     sentence:
-      script: এখানে কোনো ফার্মেসি নেই।
-      english: There’s no pharmacy here.
+      script: এখানে কোনো বড় ফার্মেসি নেই।
+      english: There’s no big pharmacy here.
     words: [farmesi]
-    placedTileCount: 1
+    placedTileCount: 2
     spareTiles: [আছে, ওষুধ]
   - type: sentenceBuilding
     sentence:
@@ -153,7 +153,7 @@ exercises:
           - script: এটার দাম কত?
             english: How much is this?
       - speaker: shopkeeper
-        script: দুই বেলা, দুই চামচ। খাওয়ার পরে@pore খাবেন।
+        script: <দুই|দু> বেলা, <দুই|দু> চামচ। খাওয়ার পরে@pore খাবেন।
         english: Twice a day, two spoonfuls. Take it after meals.
       - intent: Check that you shouldn’t take it on an empty stomach
         word: khali

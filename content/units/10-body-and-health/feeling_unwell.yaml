@@ -116,7 +116,7 @@ exercises:
     spareTiles: [করছি, মাথা]
   - type: fillBlank
     sentence:
-      script: উনি দুই সপ্তাহ ধরে@dhore অসুস্থ।
+      script: উনি <দুই|দু> সপ্তাহ ধরে@dhore অসুস্থ।
       english: He has been sick for two weeks.
     words: [oshustho]
     gap: উনি
@@ -150,7 +150,7 @@ exercises:
           - script: আমার হাতে আর পায়ে ব্যথা।
             english: My arms and legs ache.
       - speaker: mita
-        script: জ্বরও আছে নাকি?
+        script: জ্বরও আছে?
         english: Do you have a fever too?
       - intent: Say no, it’s only a sore throat
         word: gola

@@ -37,7 +37,7 @@ words:
     partOfSpeech: adjective
     searchTerms: [ought]
     usageNote: 'Add *chhilo* for “should have”: *amar jawa uchit chhilo*, “I should have gone.”'
-    culturalNote: It carries a sense of what is right, so it can sound like a lecture. With an elder, a request softened by *ekṭu* goes down better.
+    culturalNote: It carries a sense of what is right, so it can sound like a lecture. With an elder, soften it with *ekṭu*, or make a polite request instead.
     examples:
       - script: তোমার ডাক্তার দেখানো উচিত।
         english: You should see a doctor.
@@ -129,13 +129,14 @@ exercises:
       script: এত চিন্তা করবেন না।
       english: Don’t worry so much. (polite)
     words: [chinta]
+    placedTileCount: 1
     spareTiles: [বিশ্রাম, করব]
   - type: sentenceBuilding
     sentence:
-      script: আপনার ওষুধ খাওয়া উচিত।
-      english: You should take medicine. (polite)
+      script: আপনার রোজ ওষুধ খাওয়া উচিত।
+      english: You should take your medicine every day. (polite)
     words: [uchit]
-    placedTileCount: 1
+    placedTileCount: 2
     spareTiles: [খেতে, খাবেন]
   - type: dialogue
     setting: Visiting Bimal, who has had a fever
@@ -155,15 +156,15 @@ exercises:
       - speaker: bimal
         script: কমেছে, শুধু একটু দুর্বল লাগছে। বিকেলে খেলা দেখতে যাব!
         english: It has. I just feel a bit weak. I’m going to watch the game this afternoon!
-      - intent: Advise him to rest today
+      - intent: Gently advise him to rest today
         word: uchit
-        script: আজ আপনার বিশ্রাম নেওয়া উচিত।
-        english: You should rest today. (polite)
+        script: আজ আপনার একটু বিশ্রাম নেওয়া উচিত।
+        english: You should rest a little today. (polite)
         distractors:
-          - script: আজ আপনার বাইরে যাওয়া উচিত।
-            english: You should go out today. (polite)
-          - script: আজ আমার বিশ্রাম নেওয়া উচিত।
-            english: I should rest today.
+          - script: আজ আপনার একটু বাইরে যাওয়া উচিত।
+            english: You should go out for a bit today. (polite)
+          - script: আজ আমার একটু বিশ্রাম নেওয়া উচিত।
+            english: I should rest a little today.
       - speaker: bimal
         script: তুমিও মিতার মতো কথা বলছ! আচ্ছা, যাব না।
         english: Now you sound just like Mita! All right, I won’t go.

@@ -24,7 +24,7 @@ words:
     romanization: matha
     english: head
     partOfSpeech: noun
-    usageNote: Besides *matha bêtha*, you will hear *matha ghurchhe*, “my head is spinning,” for feeling dizzy.
+    usageNote: Besides *matha bêtha*, you will hear *matha ghurchhe*, “my head is spinning,” for feeling dizzy. Don’t say *matha kharap* for a headache, since it means “crazy.”
     culturalNote: Temper is measured by the heat of the head. Someone with *matha gôrom* is angry, and friends will tell them to keep it *ṭhanḍa*.
     examples:
       - script: সকাল থেকে@theke মাথা ব্যথা করছে।
@@ -81,7 +81,7 @@ words:
     examples:
       - script: আপনার শরীর কেমন?
         english: How is your health?
-      - script: আজ শরীরটা ভালো লাগছে না।
+      - script: আজ শরীরটা ভালো লাগছে@laga না।
         english: I don’t feel well today.
 exercises:
   - { type: flashcard, word: betha }

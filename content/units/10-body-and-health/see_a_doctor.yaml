@@ -16,7 +16,8 @@ words:
     examples:
       - script: ডাক্তার কখন আসবেন?
         english: When will the doctor come?
-      - script: আমাকে ডাক্তার দেখাতে হবে।
+      - id: see_a_doctor_need_to_see_doctor
+        script: আমাকে ডাক্তার দেখাতে হবে।
         english: I need to see a doctor.
   - id: mukh
     script: মুখ
@@ -59,7 +60,7 @@ words:
     romanization: showa
     english: to lie down
     partOfSpeech: verb
-    usageNote: The o becomes u in many forms, such as *shute* and *shuye*. A doctor will say *shuye poṛun*, “lie down.”
+    usageNote: The o becomes u in many forms, such as *shute* and *shuye*. A doctor will say *shuye poṛun*, “lie down,” where *pôṛa*, “to fall,” only adds the sense of “down.”
     culturalNote: After a big lunch, a host may offer you a bed for a short rest. It is fine to accept, even on a daytime visit.
     examples:
       - script: এখানে শুয়ে পড়ুন।
@@ -91,7 +92,7 @@ words:
       - script: কাল আমার ছেলের পরীক্ষা।
         english: My son has an exam tomorrow.
 exercises:
-  - { type: listening, word: daktar, distractors: [dorkar, dokan, dorja] }
+  - { type: listening, word: rokto, distractors: [rong, betha, shordi] }
   - { type: matching, words: [mukh, chokh, rokto, boyosh, gola] }
   - { type: flashcard, word: showa }
   - { type: multipleChoice, word: porikkha, optionLanguage: bengali, distractors: [shomoshsha, rokto, boyosh] }
@@ -107,6 +108,16 @@ exercises:
         english: Open your eyes. (polite)
       - script: হাতটা দেখান।
         english: Show me your hand. (polite)
+  - type: multipleChoice
+    sentence: see_a_doctor_need_to_see_doctor
+    words: [daktar]
+    distractors:
+      - script: আমি ডাক্তার দেখিয়েছি।
+        english: I’ve seen a doctor.
+      - script: আমি ডাক্তার হতে চাই।
+        english: I want to be a doctor.
+      - script: ডাক্তার এখনো আসেননি।
+        english: The doctor hasn’t come yet.
   - type: fillBlank
     sentence:
       script: আপনার বয়স কত?

@@ -24,7 +24,7 @@ words:
       - script: দোকানের ওপরে লেখা আছে ঔষধ।
         english: The sign above the shop says “medicine.”
       - script: ঔষধ মানে ওষুধ।
-        english: “Oushôdh” means medicine.
+        english: “Oushôdh” means “oshudh,” medicine.
   - id: angul
     script: আঙুল
     romanization: angul
