@@ -47,7 +47,7 @@ words:
   - id: shoja
     script: সোজা
     romanization: shoja
-    english: straight
+    english: straight, easy
     partOfSpeech: adverb
     usageNote: Before a verb of motion it means “straight.” Said of a task, it means “easy.”
     culturalNote: A *shoja manush* is a simple, honest person, and *shoja kôtha* introduces some plain speaking.

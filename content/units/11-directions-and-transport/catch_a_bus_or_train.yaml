@@ -23,7 +23,7 @@ words:
     romanization: ṭren
     english: train
     partOfSpeech: noun
-    usageNote: Board with *ṭrene oṭha*, “to rise onto the train.” The night train is the *rater ṭren*.
+    usageNote: Getting on is *ṭrene oṭha*, and getting off is *ṭren theke nama*. The night train is the *rater ṭren*.
     culturalNote: Vendors walk the aisles with tea and spiced puffed rice, and strangers in a compartment rarely stay strangers for long.
     examples:
       - script: আমরা রাতের ট্রেনে যাব।
@@ -50,7 +50,8 @@ words:
     usageNote: 'You “cut” a ticket when you buy one: *ṭikiṭ kaṭa*. In Bangladesh you will also hear *ṭikeṭ*.'
     culturalNote: Before Eid and Durga Puja, long-distance train tickets can sell out within minutes of going on sale.
     examples:
-      - script: টিকিট কোথায় কাটব?
+      - id: catch_a_bus_or_train_where_to_buy_ticket
+        script: টিকিট কোথায় কাটব?
         english: Where do I buy a ticket?
       - script: সিলেটের দুটো টিকিট দিন@dewa।
         english: Two tickets to Sylhet, please.
@@ -80,10 +81,19 @@ words:
       - script: ব্যাগটা একটু ধরবেন?
         english: Could you hold the bag for a moment?
 exercises:
-  - { type: matching, words: [bas, tren, steshon, tikit, riksha] }
   - { type: flashcard, word: chhara }
+  - { type: matching, words: [chhara, dhora, otha, nama, steshon] }
   - { type: multipleChoice, word: dhora, optionLanguage: bengali, distractors: [chhara, nama, thama] }
-  - { type: listening, word: tikit, distractors: [thikana, tebil, minit] }
+  - type: listening
+    sentence: catch_a_bus_or_train_where_to_buy_ticket
+    words: [tikit]
+    distractors:
+      - script: টিকিট কখন কাটব?
+        english: When do I buy a ticket?
+      - script: টিকিট কোথায় দেখাব?
+        english: Where do I show my ticket?
+      - script: টিকিটের দাম কত?
+        english: How much is a ticket?
   - type: listening
     sentence:
       script: ট্রেন সাড়ে আটটায় ছাড়বে।
@@ -126,7 +136,7 @@ exercises:
     sentence:
       script: ঢাকার বাস কোথা থেকে@theke ছাড়ে?
       english: Where does the bus to Dhaka leave from?
-    words: [bas]
+    words: [chhara]
     gap: ছাড়ে
     distractors: [ছাড়ি, ছাড়েন, ছাড়ুন]
   - type: dialogue

@@ -53,7 +53,7 @@ words:
     english: mosque
     partOfSpeech: noun
     usageNote: Say *moshjide* for both “at” and “to” the mosque, and *moshjider* before a word like *pashe*.
-    culturalNote: Dhaka is known as the city of mosques, and Kolkata has the great Nakhoda Mosque. Visitors remove their shoes, dress modestly and avoid prayer times.
+    culturalNote: Dhaka is known as the city of mosques, and Kolkata has the great Nakhoda Mosque. Ask before going in, since not every mosque admits visitors or has space for women, then remove your shoes.
     examples:
       - script: বাবা মসজিদে গেছেন।
         english: Dad has gone to the mosque.
@@ -130,19 +130,19 @@ exercises:
   - type: fillBlank
     sentence:
       script: আমার পেছনে আসুন।
-      english: Follow behind me. (polite)
+      english: Follow me. (polite)
     words: [pechhone]
     gap: আমার
     distractors: [আমি, আমাকে]
   - type: dialogue
-    setting: Looking for Amit’s bookshop with the address on a slip of paper
+    setting: In Kolkata, looking for Amit’s bookshop with his address in hand
     turns:
       - intent: Ask where this address is
         word: thikana
-        script: ভাই, এই ঠিকানাটা কোথায়?
+        script: দাদা, এই ঠিকানাটা কোথায়?
         english: Excuse me, where is this address?
         distractors:
-          - script: ভাই, এই বইটার দাম কত?
+          - script: দাদা, এই বইটার দাম কত?
             english: Excuse me, how much is this book?
       - speaker: shopkeeper
         script: দেখি। অমিতের বইয়ের দোকান? সামনের মোড়ে, মন্দিরের কাছে।

@@ -68,7 +68,7 @@ words:
     examples:
       - script: আমি প্রায় এসে গেছি।
         english: I’m almost there.
-      - script: প্রায় দুই ঘণ্টা লাগবে।
+      - script: প্রায় <দুই|দু> ঘণ্টা লাগবে।
         english: It will take about two hours.
   - id: bhir
     script: ভিড়
@@ -98,7 +98,7 @@ words:
       - script: আর একটু অপেক্ষা করুন।
         english: Please wait a little longer.
 exercises:
-  - { type: listening, word: gari, distractors: [bas, tren, riksha] }
+  - { type: listening, word: gari, distractors: [bari, bhara, rasta] }
   - { type: matching, words: [jem, bhir, pray, kotokkhon, gari] }
   - { type: flashcard, word: opekkha_kora }
   - { type: multipleChoice, word: pouchhano, distractors: [darano, ghora, chhara] }
@@ -145,8 +145,8 @@ exercises:
       script: আমি বাসের জন্য অপেক্ষা করছি।
       english: I’m waiting for the bus.
     words: [opekkha_kora]
-    placedTileCount: 1
-    spareTiles: [বাসে, করছেন]
+    placedTileCount: 2
+    spareTiles: [পাশে, করছেন]
   - type: dialogue
     setting: Rina calls from outside the movie theater
     turns:

@@ -3,7 +3,7 @@ title: Take a rickshaw
 goal: Agree on a fare and say where to stop.
 grammar: []
 tip:
-  title: Three short questions get you there.
+  title: Three short phrases get you there.
   text: Hail a driver with the place and *jaben?*, “will you go?” Then ask *bhaṛa kôto?* before you climb in. At the end, say what you will do, *ekhane nambo*, “I’ll get off here,” which is all the driver needs to stop.
 words:
   - id: riksha
@@ -81,8 +81,8 @@ words:
       - script: দাঁড়িয়ে আছেন কেন? বসুন।
         english: Why are you standing? Have a seat.
 exercises:
-  - { type: multipleChoice, word: riksha, distractors: [rasta, thikana, bhara] }
-  - { type: flashcard, word: bhara }
+  - { type: flashcard, word: riksha }
+  - { type: multipleChoice, word: bhara, distractors: [rasta, thikana, mor] }
   - { type: matching, words: [thama, nama, ghora, otha] }
   - { type: listening, word: darano, distractors: [ghumano, chalano, dekhano] }
   - type: listening
@@ -109,6 +109,7 @@ exercises:
       script: ওই মন্দিরের সামনে থামুন।
       english: Stop in front of that temple. (polite)
     words: [thama]
+    placedTileCount: 1
     spareTiles: [পেছনে, থামব]
   - type: fillBlank
     sentence:
@@ -119,23 +120,23 @@ exercises:
     distractors: [রিকশার, রিকশাটা]
   - type: multipleChoice
     sentence:
-      script: এখানে দুই মিনিট দাঁড়ান।
+      script: এখানে <দুই|দু> মিনিট দাঁড়ান।
       english: Wait here for two minutes. (polite)
     words: [darano]
     optionLanguage: bengali
     distractors:
-      - script: এখানে দুই মিনিট বসুন।
-        english: Sit here for two minutes. (polite)
+      - script: এখানে <দুই|দু> দিন@din থাকুন।
+        english: Stay here for two days. (polite)
       - script: ওখানে দশ মিনিট দাঁড়ান।
         english: Wait there for ten minutes. (polite)
-      - script: আরও দুই মিনিট হাঁটুন।
+      - script: আরও <দুই|দু> মিনিট হাঁটুন।
         english: Walk for two more minutes. (polite)
   - type: dialogue
     setting: At a rickshaw stand, and a short ride later
     turns:
       - speaker: driver
         script: আসুন, কোথায় যাবেন?
-        english: Hop on. Where are you going?
+        english: Right this way. Where are you going?
       - intent: Name the market and ask the fare
         word: bhara
         script: বাজারে যাব। ভাড়া কত?

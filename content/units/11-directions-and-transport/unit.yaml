@@ -23,7 +23,7 @@ words:
       - script: মিতা দক্ষিণ কলকাতায় থাকে।
         english: Mita lives in south Kolkata.
       - script: বারান্দাটা দক্ষিণ দিকে।
-        english: The balcony faces south.
+        english: The balcony is on the south side.
   - id: purbo
     script: পূর্ব
     romanization: purbo
@@ -41,7 +41,7 @@ words:
     romanization: poshchim
     english: west
     partOfSpeech: noun
-    usageNote: Say *poshchim dike* for “westward.” You already know it from *poshchimbônggo*, West Bengal.
+    usageNote: Say *poshchim dike* for “westward.” It is also the first half of *poshchimbônggo*, West Bengal.
     culturalNote: Mecca lies to the west of Bengal, so Muslims face that way to pray, and many avoid sleeping with their feet toward it.
     examples:
       - script: পশ্চিম কোন দিকে?
@@ -70,7 +70,7 @@ words:
     examples:
       - script: বাস পদ্মা সেতু দিয়ে@diye যাবে।
         english: The bus will go by the Padma Bridge.
-      - script: সেতুটা অনেক লম্বা।
+      - script: সেতুটা খুব লম্বা।
         english: The bridge is very long.
   - id: teksi
     script: ট্যাক্সি
