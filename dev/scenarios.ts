@@ -30,7 +30,7 @@ export type ScenarioName = keyof typeof SCENARIOS;
 export const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
 
 const SCORES = [100, 80, 90, 70];
-const REVIEW_DAYS_AGO = [40, 15, 5, 1];
+const REVIEW_DAYS_AGO = [40, 15, 3, 2, 1];
 const MISS_PERIOD = 8;
 
 /** One word in MISS_PERIOD is missed, on most days including the last. */

@@ -9,14 +9,15 @@ import { useEffect } from 'react';
 import { AboutScreen } from '../components/screens/AboutScreen';
 import { DocumentScreen } from '../components/screens/DocumentScreen';
 import { FamilyTermsScreen } from '../components/screens/FamilyTermsScreen';
-import { OnboardingScreen } from '../components/screens/OnboardingScreen';
 import { PaywallScreen } from '../components/screens/PaywallScreen';
 import { PhraseCategoryScreen } from '../components/screens/PhraseCategoryScreen';
 import { PhraseDetailScreen } from '../components/screens/PhraseDetailScreen';
 import { PlayerScreen } from '../components/screens/PlayerScreen';
+import { PreferencesScreen } from '../components/screens/PreferencesScreen';
 import { RomanizationGuideScreen } from '../components/screens/RomanizationGuideScreen';
 import { SettingsScreen } from '../components/screens/SettingsScreen';
 import { UnitDetailScreen } from '../components/screens/UnitDetailScreen';
+import { WelcomeScreen } from '../components/screens/WelcomeScreen';
 import { WordDetailScreen } from '../components/screens/WordDetailScreen';
 import { useIsMotionReduced } from '../hooks/useMotion';
 import type { StackParams } from '../hooks/useNavigation';
@@ -80,7 +81,10 @@ export function RootNavigator() {
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="Preferences" component={PreferencesScreen} />
+          </>
         )}
       </Stack.Navigator>
     </NavigationContainer>

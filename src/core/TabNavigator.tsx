@@ -67,6 +67,7 @@ const useStyles = createStyles(palette => ({
   },
   label: { fontFamily: FONT_FAMILIES.sansBold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
   badge: {
+    end: -11,
     fontFamily: FONT_FAMILIES.sansBold,
     fontWeight: 'normal',
     fontSize: 11,

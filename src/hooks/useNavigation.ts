@@ -11,7 +11,8 @@ import { useAppDispatch } from './useStore';
 export type TabParams = { Learn: undefined; Words: undefined; Review: undefined };
 
 export type StackParams = {
-  Onboarding: undefined;
+  Welcome: undefined;
+  Preferences: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   UnitDetail: { unitId: number };
   Player: undefined;

@@ -22,7 +22,7 @@ export function FlashcardExercise(props: ExerciseProps<FlashcardQuestion>) {
   const { question, result, onSubmit, onContinue } = props;
   const { subject, frontLanguage } = question;
   const [flipCount, setFlipCount] = useState(0);
-  const minHeight = Math.min(380, useWindowDimensions().height * 0.42);
+  const minHeight = Math.min(500, useWindowDimensions().height * 0.54);
 
   const isRevealed = flipCount > 0;
   const isFrontShown = flipCount % 2 === 0;
@@ -72,7 +72,7 @@ export function FlashcardExercise(props: ExerciseProps<FlashcardQuestion>) {
         onSwipe={submitGrade}
       >
         <Card style={[styles.card, { minHeight }]}>
-          <CornerAlpona size={130} />
+          <CornerAlpona size={150} />
           <FlatPressable
             accessibilityHint={t('exercises.flashcard.flip')}
             onPress={flipCard}

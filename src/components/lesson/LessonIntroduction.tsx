@@ -29,12 +29,12 @@ export function LessonIntroduction({ lessonId }: { lessonId: string }) {
         </AppText>
         <AppText color="foregroundSecondary">{lesson.goal}</AppText>
       </View>
-      <Notice icon="bulb-outline" title={lesson.tip.title} message={lesson.tip.text} />
       <DividedCard>
         {lesson.newWordIds.map(wordId => (
           <WordRow key={wordId} word={course.getWord(wordId)} />
         ))}
       </DividedCard>
+      <Notice icon="bulb-outline" title={lesson.tip.title} message={lesson.tip.text} />
     </ScreenBody>
   );
 }

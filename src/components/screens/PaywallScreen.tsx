@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,6 +22,7 @@ import { TextButton } from '../ui/TextButton';
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const unitCount = useCourse().units.length;
   const isPremium = useAppSelector(selectIsPremium);
+  const isFocused = useIsFocused();
   const { products, reloadProducts } = useProducts();
   const { activeRequest, noticeKind, clearNotice, requestPurchase, requestRestore } =
     useStoreRequests();
@@ -31,8 +33,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
 
   // Premium can also arrive by itself: from a check, or when a pending purchase is approved.
   useEffect(() => {
-    if (isPremium) navigation.goBack();
-  }, [isPremium, navigation]);
+    if (isPremium && isFocused) navigation.goBack();
+  }, [isPremium, isFocused, navigation]);
 
   const retryLoading = () => {
     clearNotice();

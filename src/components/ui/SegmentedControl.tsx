@@ -47,6 +47,8 @@ const useStyles = createStyles(palette => ({
     flexWrap: 'wrap',
     padding: 2,
     borderRadius: RADIUS.option,
+    borderWidth: 1,
+    borderColor: palette.outline,
     backgroundColor: palette.controlBackground,
   },
   segment: {

@@ -39,7 +39,7 @@ export const course = {
   onboarding: {
     monogram: 'এ',
     meaning: 'Ektu means “a little”',
-    title: 'Bengali, a little every day.',
+    title: 'Bengali, a little\nevery day.',
     learn: '{{lessonCount}} short lessons, from hello to real conversations.',
     words: 'Hear any word and see when people use it.',
     review: 'The words you miss come back until they stick.',

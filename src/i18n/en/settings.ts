@@ -74,7 +74,7 @@ export const settings = {
   },
   paywall: {
     label: 'Ektu Premium',
-    title: 'From hello to real conversations',
+    title: 'From hello to\nreal conversations',
     allUnits: 'All {{unitCount}} units',
     allUnitsDescription: 'Shopping, travel, stories, festivals and more.',
     unlimited: 'Unlimited review',

@@ -3,7 +3,7 @@ export const words = {
     title: 'Words',
     section: 'Section',
     searchLabel: 'Search words',
-    searchPlaceholder: 'English, bhalo or ভালো',
+    searchPlaceholder: 'English, romanization or script',
     unitFilter: 'Unit',
     allUnits: 'All units',
     variantCaption: '{{english}} · *{{romanization}}* in {{region}}',

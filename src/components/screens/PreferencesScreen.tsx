@@ -6,25 +6,22 @@ import { useAppDispatch, useSetting } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { updateSettings } from '../../stores/recordsSlice';
 import { GAP } from '../../theme';
+import { ChoiceCard } from '../onboarding/ChoiceCard';
 import { SettingSelector } from '../settings/SettingSelector';
 import { AppText } from '../ui/AppText';
 import { BengaliText } from '../ui/BengaliText';
-import { IconButton } from '../ui/IconButton';
 import { RaisedButton } from '../ui/RaisedButton';
-import { ScreenBody } from '../ui/Screen';
-import { HeaderRow } from '../ui/ScreenHeader';
+import { Screen, ScreenBody } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
-import { ChoiceCard } from './ChoiceCard';
 
-export function PreferencesStep({ onBack }: { onBack: () => void }) {
+export function PreferencesScreen() {
   const dispatch = useAppDispatch();
   const selectedRegion = useSetting('region');
   const goalMinutes = useSetting('dailyGoalMinutes');
   return (
-    <>
-      <HeaderRow>
-        <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
-      </HeaderRow>
+    <Screen backdrop="alpona">
+      <ScreenHeader />
       <ScreenBody
         footer={
           <RaisedButton
@@ -65,7 +62,7 @@ export function PreferencesStep({ onBack }: { onBack: () => void }) {
           </AppText>
         </Section>
       </ScreenBody>
-    </>
+    </Screen>
   );
 }
 
