@@ -202,7 +202,7 @@
   group: consonant
   glyph: ব
   sound: bô
-  hint: As in “bat.” Joined under another consonant, it is usually silent.
+  hint: As in “bat.” Joined under another consonant, it is usually silent, and inside a word it doubles that consonant.
   word: baba
 - id: bha
   group: consonant
@@ -400,7 +400,7 @@
   group: conjunct
   glyph: ত্য
   sound: ttô
-  hint: '*t* + the wavy *y* stroke. The stroke is silent and doubles the *t*.'
+  hint: '*t* + the wavy *y* stroke. The stroke is silent, and inside a word it doubles the *t*.'
   word: shotti
 - id: tra
   group: conjunct
@@ -418,7 +418,7 @@
   group: conjunct
   glyph: ধ্য
   sound: ddhô
-  hint: '*dh* + the *y* stroke, which lengthens it to *ddh*. No y is heard.'
+  hint: '*dh* + the *y* stroke, which inside a word lengthens it to *ddh*. No y is heard.'
   word: moddhe
 - id: n_retroflex_ta
   group: conjunct
@@ -454,7 +454,7 @@
   group: conjunct
   glyph: ন্য
   sound: nnô
-  hint: '*n* + the *y* stroke makes a long n, as in “unnamed.”'
+  hint: '*n* + the *y* stroke. Inside a word it is a long n, as in “unnamed.”'
   word: dhonnobad
 - id: pra
   group: conjunct
@@ -496,7 +496,7 @@
   group: conjunct
   glyph: শ্য
   sound: shshô
-  hint: '*sh* + the *y* stroke makes a long sh, as in “fish shop.”'
+  hint: '*sh* + the *y* stroke. Inside a word it is a long sh, as in “fish shop.”'
   word: oboshshoi
 - id: sh_retroflex_ta
   group: conjunct
@@ -526,7 +526,7 @@
   group: conjunct
   glyph: স্ব
   sound: shô
-  hint: Written *s* + *b*, but said as a plain sh. English spells it sw, as in “swami.”
+  hint: Written *s* + *b*, but said as a plain sh, doubled inside a word. English spells it sw, as in “swami.”
   word: shami
 - id: sya
   group: conjunct

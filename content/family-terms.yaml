@@ -39,13 +39,13 @@
   group: close
   hindu: { script: স্বামী, romanization: shami, pronoun: tumi }
   muslim: { script: স্বামী, romanization: shami, pronoun: tumi }
-  note: This word is for talking about him; to his face, most couples now use first names. Older wives may avoid the name and call out *ei, shunchho?*, “hey, are you listening?”
+  note: This word, like the more casual *bôr*, is for talking about him; to his face, most couples now use first names. Older wives may avoid the name and call out *ei, shunchho?*, “hey, are you listening?”
 - id: wife
   relation: Wife
   group: close
   hindu: { script: বউ, romanization: bou, pronoun: tumi }
   muslim: { script: বউ, romanization: bou, pronoun: tumi }
-  note: Call her by name; *bou* is the homely word for talking about her, and an endearment for some couples. In a formal introduction say *amar stri*.
+  note: Call her by name; *bou* is the everyday word for talking about her, and an endearment for some couples. In a formal introduction say *amar stri*.
 - id: son
   relation: Son
   group: close
@@ -105,7 +105,7 @@
   group: paternal
   hindu: { script: ঠাকুমা, romanization: ṭhakuma, pronoun: tumi }
   muslim: { script: দাদি, romanization: dadi, pronoun: apni }
-  note: Children shorten these to *ṭhamma* and *dadu*, and many Muslim grandchildren say *tumi* as well. With your partner’s grandmother, begin with *apni*.
+  note: At home she is often *ṭhamma* in Hindu families, while many Muslim children say *dadu* (a grandfather to Hindus) and *tumi*. With your partner’s grandmother, begin with *apni*.
 - id: fathers_elder_brother
   relation: Father’s elder brother (uncle)
   group: paternal
@@ -247,7 +247,7 @@
 - id: husbands_elder_brothers_wife
   relation: Husband’s elder brother’s wife (sister-in-law)
   group: inLaws
-  hindu: { script: দিদি, romanization: didi, pronoun: tumi }
+  hindu: { script: দিদি, romanization: didi, pronoun: apni }
   muslim: { script: ভাবি, romanization: bhabi, pronoun: apni }
   note: The wives of two brothers are each other’s *ja*. Many Hindu families say *didibhai*; in either community, start with *apni* and let her offer *tumi*.
 - id: husbands_younger_brother
@@ -259,15 +259,15 @@
 - id: husbands_elder_sister
   relation: Husband’s elder sister (sister-in-law)
   group: inLaws
-  hindu: { script: দিদি, romanization: didi, pronoun: tumi }
+  hindu: { script: দিদি, romanization: didi, pronoun: apni }
   muslim: { script: আপা, romanization: apa, pronoun: apni }
   note: Call her what your husband does, beginning with *apni*. A husband’s sister is a *nônod*, and in Bangladesh an elder one is also a *nônash*.
 - id: husbands_younger_sister
   relation: Husband’s younger sister (sister-in-law)
   group: inLaws
-  hindu: { script: ননদ, romanization: nônod, pronoun: tumi }
-  muslim: { script: ননদ, romanization: nônod, pronoun: tumi }
-  note: This word describes her; to her face, use her name. She will call her brother’s wife *boudi* or *bhabi*.
+  hindu: { script: বোন, romanization: bon, pronoun: tumi }
+  muslim: { script: বোন, romanization: bon, pronoun: tumi }
+  note: Use her name or a kindly *bon*, and keep *nônod* for talking about her. She will call her brother’s wife *boudi* or *bhabi*.
 - id: wifes_elder_brother
   relation: Wife’s elder brother (brother-in-law)
   group: inLaws

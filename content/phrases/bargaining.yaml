@@ -17,7 +17,7 @@ phrases:
     english: Could you show me that one?
   - id: phrase_fixed_price
     script: এখানে কি দরদাম করা যায়?
-    english: Can one bargain here?
+    english: Can I bargain here?
     note: The answer *êk dam* or *êk dôr* means that prices are fixed.
   - id: phrase_too_expensive
     script: দামটা অনেক বেশি হয়ে যাচ্ছে।
@@ -43,7 +43,7 @@ phrases:
     english: Could you write the price down for me?
     note: 'Watch the digits: a Bengali four looks like an 8, and a seven like a 9.'
   - id: phrase_try_it_on
-    script: এটা একটু পরে@pora_wear:pore দেখতে পারি?
+    script: এটা একটু ট্রায়াল দিতে পারি?
     english: May I try this on?
   - id: phrase_take_it
     script: ঠিক আছে, এটাই নেব।

@@ -27,8 +27,8 @@ phrases:
     script: এই খাবারে কি মাছ, মাংস বা চিংড়ি আছে?
     english: Is there fish, meat or shrimp in this dish?
   - id: phrase_contains_nuts
-    script: এই খাবারে কি কোনো রকম বাদাম আছে?
-    english: Are there peanuts or any other nuts in this dish?
+    script: এই খাবারে কি কোনো রকম বাদাম বা বাদাম বাটা আছে?
+    english: Are there peanuts, other nuts or nut paste in this dish?
   - id: phrase_cooking_oil
     script: এটা কী তেলে রান্না হয়েছে?
     english: What oil was this cooked in?
@@ -54,7 +54,7 @@ phrases:
   - id: phrase_tea_without_sugar
     script: চিনি@chini ছাড়া এক কাপ চা দিন@dewa।
     english: A cup of tea without sugar, please.
-    note: Stalls often use sweetened condensed milk, so ask for *lal cha*, black tea, to avoid sugar altogether.
+    note: Stalls often use sweetened condensed milk, so to avoid sugar altogether ask for *chini chhaṛa lal cha*, black tea without sugar.
   - id: phrase_bottled_water
     script: একটা সিল করা <পানির|জলের> বোতল দিন@dewa।
     english: A sealed bottle of water, please.

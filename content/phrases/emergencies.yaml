@@ -36,8 +36,9 @@ phrases:
     script: আমার বুকে খুব ব্যথা হচ্ছে।
     english: I’m having severe chest pain.
   - id: phrase_allergic_reaction
-    script: আমার অ্যালার্জির মারাত্মক রিঅ্যাকশন হচ্ছে। এক্ষুনি অ্যাম্বুলেন্স ডাকুন।
-    english: I’m having a severe allergic reaction. Call an ambulance right now.
+    script: আমার অ্যালার্জির মারাত্মক রিঅ্যাকশন হচ্ছে। আমি মারা যেতে পারি। এক্ষুনি অ্যাম্বুলেন্স ডাকুন।
+    english: I’m having a severe allergic reaction. I could die. Call an ambulance right now.
+    note: If you carry an epinephrine auto-injector, use it at once, and still get to a hospital.
   - id: phrase_someone_unconscious
     script: একজন অজ্ঞান হয়ে গেছেন। তাড়াতাড়ি আসুন!
     english: Someone is unconscious. Come quickly!

@@ -22,6 +22,7 @@ entries:
   - { script: ঝোল, romanization: jhol, english: thin curry sauce, partOfSpeech: noun }
   - { script: টান, romanization: ṭan, english: 'pull, fit of wheezing', partOfSpeech: noun }
   - { script: টিকা, romanization: ṭika, english: vaccine, partOfSpeech: noun }
+  - { script: ট্রায়াল, romanization: ṭrayal, english: trying on (clothes), partOfSpeech: noun }
   - { script: ডায়াবেটিস, romanization: ḍayabeṭis, english: diabetes, partOfSpeech: noun }
   - { script: ড্রাইভার, romanization: ḍraibhar, english: driver, partOfSpeech: noun }
   - { script: থামান, romanization: thaman, english: stop (a vehicle) }
@@ -38,6 +39,7 @@ entries:
   - { script: প্ল্যাটফর্ম, romanization: plêṭfôrm, english: platform, partOfSpeech: noun }
   - { script: ফায়ার সার্ভিস, romanization: fayar sarbhis, english: fire department, partOfSpeech: noun }
   - { script: বরফ, romanization: bôrof, english: ice, partOfSpeech: noun }
+  - { script: বাটা, romanization: baṭa, english: ground paste, partOfSpeech: noun }
   - { script: মদ, romanization: môd, english: alcohol, partOfSpeech: noun }
   - { script: ময়দা, romanization: môyda, english: white flour, partOfSpeech: noun }
   - { script: মাখন, romanization: makhon, english: butter, partOfSpeech: noun }

@@ -54,7 +54,7 @@ phrases:
     note: Hold a hand over your plate as you say it, and expect to say it twice.
   - id: phrase_offer_help
     script: আমি কি একটু সাহায্য করতে পারি?
-    english: Can I help a little?
+    english: Can I give you a hand?
   - id: phrase_photo_together
     script: আপনাদের <সাথে|সঙ্গে> একটা ছবি তুলতে পারি?
     english: May I take a photo with you all?

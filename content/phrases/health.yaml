@@ -12,7 +12,7 @@ phrases:
   - id: phrase_allergy_peanuts
     script: আমার চিনাবাদামে অ্যালার্জি আছে। চিনাবাদামের তেলও খেতে পারি না।
     english: I’m allergic to peanuts. I can’t have peanut oil either.
-    note: Peanuts turn up in puffed-rice snacks, fried snack mixes and samosa fillings.
+    note: Peanuts are usually just called *badam*, and they turn up in puffed-rice snacks, fried snack mixes and samosa fillings.
   - id: phrase_allergy_all_nuts
     script: আমার সব রকম বাদামে অ্যালার্জি আছে। কাজু আর পেস্তাও খেতে পারি না।
     english: I’m allergic to all nuts. I can’t have cashews or pistachios either.
@@ -34,8 +34,8 @@ phrases:
     english: I’m allergic to eggs. I can’t eat anything made with egg.
     note: Cutlets and other crumbed snacks are often dipped in egg before frying.
   - id: phrase_allergy_milk
-    script: আমার দুধে অ্যালার্জি আছে। দই, ঘি, মাখন, ছানা বা পনিরও খেতে পারি না।
-    english: I’m allergic to milk. I can’t have yogurt, ghee, butter, curd cheese or paneer either.
+    script: আমার দুধে অ্যালার্জি আছে। দই, ঘি, মাখন, ছানা, পনির বা দুধ দেওয়া কোনো খাবার খেতে পারি না।
+    english: I’m allergic to milk. I can’t have yogurt, ghee, butter, curd cheese, paneer or anything made with milk.
     note: Most Bengali sweets are made from milk, and biryani usually has both ghee and yogurt.
   - id: phrase_allergy_mustard
     script: আমার <সরিষায়|সর্ষেতে> অ্যালার্জি আছে। <সরিষার|সর্ষের> তেলও খেতে পারি না।
@@ -44,7 +44,7 @@ phrases:
   - id: phrase_allergy_wheat
     script: আমার গমে অ্যালার্জি আছে। আটা, ময়দা বা সুজির কোনো খাবার খেতে পারি না।
     english: I’m allergic to wheat. I can’t eat anything made of whole-wheat flour, white flour or semolina.
-    note: These are also the foods to name if you must avoid gluten.
+    note: This covers wheat only; to avoid gluten, also ask about barley, *jôb*, and asafetida, *hing*, which is often mixed with wheat flour.
   - id: phrase_allergy_severe
     script: আমার অ্যালার্জি খুব মারাত্মক। যে খাবারে অ্যালার্জি আছে, সেটা একটু খেলেও@khawa আমি মারা যেতে পারি।
     english: My allergy is very severe. If I eat even a little of the food I’m allergic to, I could die.

@@ -74,7 +74,7 @@ export const player = {
       courseComplete: {
         label: 'Course complete',
         script: 'অভিনন্দন!',
-        translation: 'obhinôndon · congratulations',
+        translation: 'obhinôndôn · congratulations',
       },
       review: { label: 'Review complete', script: 'বেশ!', translation: 'besh · good going' },
       drill: { label: 'Drill complete', script: 'বেশ!', translation: 'besh · good going' },

@@ -37,7 +37,8 @@ export const reference = {
       },
       consonant: {
         name: 'Consonants',
-        description: 'Each consonant comes with a built-in *ô*, until a vowel sign replaces it.',
+        description:
+          'A consonant has a built-in *ô* until a vowel sign replaces it. That vowel is often said *o*, and is often silent at the end of a word.',
       },
       vowelSign: {
         name: 'Vowel signs',
@@ -52,7 +53,7 @@ export const reference = {
       digit: {
         name: 'Digits',
         description:
-          'You’ll see these on prices, buses and number plates. They work just like ours.',
+          'You’ll see these on prices, buses and license plates. They work just like ours.',
       },
     },
   },
@@ -112,7 +113,10 @@ export const reference = {
           { letters: 'sh s', hint: 'As in “ship” and “sip”: *shômoy*, time; *rasta*, road.' },
           { letters: 'j', hint: 'As in “jam”. In Dhaka you’ll hear a z in some words.' },
           { letters: 'ng', hint: 'As in “sing”: *rông*, color. *ngg* is as in “finger”.' },
-          { letters: 'y w', hint: 'Light glides between vowels: *meye*, girl; *khawa*, to eat.' },
+          {
+            letters: 'y w',
+            hint: 'Light glides: *meye*, girl; *khawa*, to eat. A final *y* is a quick *e*: *kothay*, where.',
+          },
           {
             letters: 'nn cch',
             hint: 'Hold a doubled consonant a little longer: *dhonnobad*, thank you.',
