@@ -4,7 +4,7 @@ goal: Answer questions on arrival.
 grammar: []
 tip:
   title: Say why you came with -te.
-  text: 'Put the *-te* form of a verb before *asha* to give your purpose: *beṛate eshechhi* is “I’ve come for a visit.” With a noun, use the possessive and *jonno*, as in *kajer jonno eshechhi*, “I’ve come for work.” The verb ending already says “I,” so leave out *ami*.'
+  text: 'Put the *-te* form of a verb before *asha* to give your purpose: *beṛate eshechhi* is “I’ve come for a visit.” With a noun, use the possessive and *jonno*, as in *kajer jonno eshechhi*, “I’ve come for work.” The verb ending already says “I,” so *ami* is optional.'
 words:
   - id: eyarport
     script: এয়ারপোর্ট
@@ -29,7 +29,8 @@ words:
     examples:
       - script: এই নিন আমার পাসপোর্ট।
         english: Here is my passport. (polite)
-      - script: পাসপোর্টটা ব্যাগের ভেতরে আছে।
+      - id: at_the_airport_pasport_2
+        script: পাসপোর্টটা ব্যাগের ভেতরে আছে।
         english: The passport is inside the bag.
   - id: bhisa
     script: ভিসা
@@ -88,8 +89,15 @@ exercises:
   - type: flashcard
     word: eyarport
   - type: listening
-    word: pasport
-    distractors: [pasward, eyarport, tikit]
+    sentence: at_the_airport_pasport_2
+    words: [pasport]
+    distractors:
+      - script: পাসপোর্টটা ব্যাগের নিচে আছে।
+        english: The passport is under the bag.
+      - script: পাসপোর্টটা ব্যাগের ভেতরে নেই।
+        english: The passport isn’t inside the bag.
+      - script: টিকিটটা ব্যাগের ভেতরে আছে।
+        english: The ticket is inside the bag.
   - type: multipleChoice
     word: bideshi
     optionLanguage: bengali

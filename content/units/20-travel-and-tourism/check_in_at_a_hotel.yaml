@@ -4,7 +4,7 @@ goal: Get a room and ask for what you need.
 grammar: []
 tip:
   title: The ground floor is floor one.
-  text: 'Bengali counts floors as Americans do: *dotôla* is one flight up, and *tin tôla* is two. Add *-y* to say where a room is: *tin tôlay*, “on the third floor.” Elevator buttons usually count the British way, so for *tin tôla* you may need to press 2.'
+  text: 'Bengali counts floors as Americans do: *dotôla* is one flight up, and *tin tôla* is two. Add *-y* to say where a room is: *tin tôlay*, “on the third floor.” Elevator buttons often count the British way, so for *tin tôla* you may need to press 2.'
 words:
   - id: hotel
     script: হোটেল
@@ -16,7 +16,8 @@ words:
     examples:
       - script: কোন হোটেলে উঠেছেন?
         english: Which hotel are you staying at? (polite)
-      - script: হোটেলটা স্টেশনের খুব কাছে।
+      - id: check_in_at_a_hotel_hotel_2
+        script: হোটেলটা স্টেশনের খুব কাছে।
         english: The hotel is very close to the station.
   - id: buking
     script: বুকিং
@@ -91,8 +92,15 @@ words:
         english: Whose signature is this?
 exercises:
   - type: listening
-    word: hotel
-    distractors: [botol, tebil, resturent]
+    sentence: check_in_at_a_hotel_hotel_2
+    words: [hotel]
+    distractors:
+      - script: হোটেলটা স্টেশন থেকে@theke অনেক দূরে।
+        english: The hotel is a long way from the station.
+      - script: হোটেলটা স্টেশনের পেছনে।
+        english: The hotel is behind the station.
+      - script: বাজারটা স্টেশনের খুব কাছে।
+        english: The market is very close to the station.
   - type: multipleChoice
     word: shoi
     distractors: [chabi, thikana, nombor]

@@ -128,8 +128,8 @@ exercises:
     distractors:
       - script: ট্রেন বিকেল পাঁচটায় ছাড়ে।
         english: The train leaves at five in the afternoon.
-      - script: প্লেন ভোর সাতটায় ছাড়ে।
-        english: The plane leaves at seven in the morning.
+      - script: প্লেন ভোর পাঁচটায় ছাড়ে।
+        english: The plane leaves at five in the morning.
       - script: ট্রেন ভোর পাঁচটায় পৌঁছায়।
         english: The train arrives at five in the morning.
   - type: fillBlank

@@ -37,7 +37,7 @@ words:
     english: to lift, to take (a photo)
     partOfSpeech: verb
     synonyms: [newa]
-    usageNote: You “lift” a photo, *chhobi tola*, and money from a bank, *ṭaka tola*. The vowel becomes *u* in forms such as *tuli* and *tulun*.
+    usageNote: You “lift” a photo, *chhobi tola*, a flower from its plant, *ful tola*, and money from a bank, *ṭaka tola*. The vowel becomes *u* in forms such as *tuli* and *tulun*.
     culturalNote: At popular sights, strangers may ask a foreign visitor to join their picture. Ask before you photograph people yourself, especially anyone praying or bathing.
     examples:
       - id: see_the_sights_tola_lift_1
@@ -104,11 +104,11 @@ exercises:
         english: Bringing food inside is forbidden.
       - script: বাগানে ফুল তোলা নিষেধ।
         english: Picking flowers in the garden is forbidden.
-  - type: sentenceBuilding
+  - type: fillBlank
     sentence: see_the_sights_bikkheto_1
     words: [bikkheto]
-    placedTileCount: 1
-    spareTiles: [মাছের]
+    gap: আমের
+    distractors: [আম, আমে]
   - type: fillBlank
     sentence:
       script: এখানে ছবি তোলা যাবে?
@@ -132,8 +132,8 @@ exercises:
     setting: At the gate of Lalbagh Fort
     turns:
       - speaker: clerk
-        script: টিকিট নিন। আগে কেল্লাটা ঘুরে দেখুন।
-        english: Here’s your ticket. Have a look around the fort first.
+        script: টিকিট নিন। কেল্লাটা ভালো করে@kore ঘুরে দেখুন।
+        english: Here’s your ticket. Have a good look around the fort.
       - intent: Ask whether the museum is open today
         word: jadughor
         sentence:

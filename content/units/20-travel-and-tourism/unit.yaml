@@ -42,7 +42,7 @@ words:
     english: Magh (tenth Bengali month)
     partOfSpeech: noun
     usageNote: It covers mid-January to mid-February. *magher shit*, the cold of Magh, stands for the worst of winter.
-    culturalNote: The proverb *êk maghe shit jay na*, “winter doesn’t end with one Magh,” warns someone who got away with something that your turn will come.
+    culturalNote: The proverb *êk maghe shit jay na*, “winter doesn’t end with one Magh,” warns that trouble escaped once will come around again.
     examples:
       - script: মাঘ মাসে খুব শীত পড়ে@pôṛe।
         english: It gets very cold in the month of Magh.
@@ -92,8 +92,8 @@ words:
     usageNote: The spelling has a letter for b that is not pronounced. A sandy island built up by a river has its own word, *chôr*.
     culturalNote: Saint Martin’s is Bangladesh’s coral island. Sagar Island, at the mouth of the Hooghly, draws huge crowds of pilgrims each January.
     examples:
-      - script: দ্বীপে লঞ্চে যেতে হয়।
-        english: You have to go to the island by ferry.
+      - script: ওই দ্বীপে যেতে হলে লঞ্চে উঠতে হবে।
+        english: To get to that island, you’ll have to take a ferry.
       - script: সুন্দরবনে অনেক ছোট দ্বীপ আছে।
         english: There are many small islands in the Sundarbans.
   - id: horin
