@@ -77,7 +77,7 @@ words:
     english: embassy
     partOfSpeech: noun
     usageNote: 'Put the country first, in the possessive: *japaner dutabash*. English “embassy” is widely understood too.'
-    culturalNote: Dhaka’s embassies cluster in Baridhara and Gulshan. India’s are in Delhi, so in Kolkata you would look for a consulate or a deputy high commission.
+    culturalNote: Dhaka’s embassies cluster in Baridhara and Gulshan; those of Commonwealth countries such as Canada are called high commissions. Embassies to India are in Delhi, so in Kolkata look for a consulate or a deputy high commission.
     examples:
       - id: at_the_police_station_dutabash_1
         script: আমাকে দূতাবাসে ফোন করতে হবে।

@@ -83,7 +83,8 @@ words:
     examples:
       - script: চাবি তো তোমার পকেটেই আছে!
         english: The key is right there in your pocket! (familiar)
-      - script: এই জামায় পকেট নেই।
+      - id: lost_and_found_poket_2
+        script: এই জামায় পকেট নেই।
         english: This shirt has no pocket.
 exercises:
   - type: multipleChoice
@@ -93,8 +94,15 @@ exercises:
   - type: flashcard
     word: harano
   - type: listening
-    word: poket
-    distractors: [tikit, plet, kagoj]
+    sentence: lost_and_found_poket_2
+    words: [poket]
+    distractors:
+      - script: এই জামায় পকেট আছে।
+        english: This shirt has a pocket.
+      - script: এই পকেটে কিছু নেই।
+        english: There’s nothing in this pocket.
+      - script: এই জামার পকেট ছোট।
+        english: This shirt’s pocket is small.
   - type: matching
     words: [khoja, fela, bodhhoy, harano, poket]
   - type: listening

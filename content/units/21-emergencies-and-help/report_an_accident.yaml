@@ -26,7 +26,8 @@ words:
     usageNote: Take someone there with *hashpatale niye jawa*. Both the *sh* and the soft, dental *t* differ from English “hospital.”
     culturalNote: Relatives do much of the errand-running for a patient, from buying medicine to finding blood donors. Take a friend with you if you can.
     examples:
-      - script: সবচেয়ে কাছের হাসপাতাল কোথায়?
+      - id: report_an_accident_hashpatal_1
+        script: সবচেয়ে কাছের হাসপাতাল কোথায়?
         english: Where is the nearest hospital?
       - id: report_an_accident_hashpatal_2
         script: ওনাকে হাসপাতালে নিয়ে যেতে হবে।
@@ -100,8 +101,15 @@ exercises:
   - type: flashcard
     word: durghotona
   - type: listening
-    word: hashpatal
-    distractors: [hotel, farmesi, eyarport]
+    sentence: report_an_accident_hashpatal_1
+    words: [hashpatal]
+    distractors:
+      - script: সবচেয়ে বড় হাসপাতাল কোথায়?
+        english: Where is the biggest hospital?
+      - script: সবচেয়ে ভালো হাসপাতাল কোনটা?
+        english: Which is the best hospital?
+      - script: সবচেয়ে কাছের হোটেল কোথায়?
+        english: Where is the nearest hotel?
   - type: multipleChoice
     word: oggan
     distractors: [klanto, obak, besto]
@@ -126,10 +134,10 @@ exercises:
     sentence: report_an_accident_ekkhuni_1
     words: [ekkhuni]
     distractors:
-      - script: এক্ষুনি পুলিশ ডাকুন!
-        english: Call the police immediately! (polite)
-      - script: এক্ষুনি হাসপাতালে চলুন!
-        english: Let’s go to the hospital immediately! (polite)
+      - script: সকালে ডাক্তার ডাকুন!
+        english: Call a doctor in the morning! (polite)
+      - script: এক্ষুনি ডাক্তারের কাছে যান!
+        english: Go to a doctor immediately! (polite)
       - script: এক্ষুনি ওষুধ আনুন!
         english: Bring the medicine immediately! (polite)
   - type: fillBlank

@@ -121,10 +121,11 @@ exercises:
     words: [jate]
     gap: যাতে
     distractors: [যদিও, নইলে]
-  - type: sentenceBuilding
+  - type: fillBlank
     sentence: stay_safe_in_a_storm_obostha_2
     words: [obostha]
-    spareTiles: [ভালো]
+    gap: রাস্তার
+    distractors: [রাস্তা, রাস্তাটা]
   - type: sentenceBuilding
     sentence:
       script: তাড়াতাড়ি চলুন, যাতে দেরি না হয়।
