@@ -27,7 +27,7 @@ words:
     english: forgiveness
     partOfSpeech: noun
     usageNote: '*khôma kôra* is to forgive, and *khôma chawa* is to apologize. The person you apologize to takes the possessive and *kachhe*.'
-    culturalNote: Save it for real hurt; for a bumped elbow, people say “sorry” in English. Before a pilgrimage, many Muslims ask relatives and neighbors to forgive any past wrong.
+    culturalNote: Save it for real hurt; for a bumped elbow, people say “sorry” in English, and *maf kore din* is the homelier plea, especially in Bangladesh. Before a pilgrimage, many Muslims ask relatives and neighbors to forgive any past wrong.
     examples:
       - id: clear_up_a_misunderstanding_khoma_1
         script: আমাকে ক্ষমা করে@kore দিন@dewa।
@@ -163,11 +163,11 @@ exercises:
       - speaker: rina
         script: আরে, বন্ধুর কাছে আবার ক্ষমা কীসের! কিন্তু তোমার হাতে ওটা কী? মিষ্টি নাকি? হঠাৎ মিষ্টি কেন?
         english: Oh, come on, who apologizes to a friend! But what’s that in your hand? Is it sweets? Why sweets all of a sudden?
-      - intent: Say there’s no reason, then admit you would have brought more if she were still angry
+      - intent: Say there’s no reason, then admit you would have brought more if you had known how angry she was
         word: emni
         sentence:
-          script: এমনি আনলাম। তোমার রাগ না কমলে অবশ্য আরও আনতাম!
-          english: I just brought them for no reason. Mind you, if you hadn’t cooled down, I’d have brought more! (familiar)
+          script: এমনি আনলাম। তুমি এত রাগ করেছ জানলে অবশ্য আরও আনতাম!
+          english: I just brought them for no reason. Mind you, if I’d known you were so angry, I’d have brought more! (familiar)
         distractors:
           - script: নিজের জন্য আনলাম। তুমি চাইলে অবশ্য একটা খেতে পারো!
             english: I brought them for myself. Mind you, you can have one if you like! (familiar)

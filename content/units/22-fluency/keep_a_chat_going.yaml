@@ -42,7 +42,7 @@ words:
         script: বাহ, কী সুন্দর শাড়ি!
         english: Wow, what a beautiful sari!
       - script: বাহ, তুমি তো ভালোই গাও!
-        english: Wow, you sing really well! (familiar)
+        english: Wow, you sing pretty well! (familiar)
   - id: ish
     script: ইশ
     romanization: ish

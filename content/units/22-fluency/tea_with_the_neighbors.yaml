@@ -11,7 +11,7 @@ words:
     romanization: paṛa
     english: neighborhood
     partOfSpeech: noun
-    usageNote: “In the neighborhood” is *paṛay*, and *paṛar lok* are the locals. Flap the *ṛ*, or you will say *para*, “to be able.”
+    usageNote: “In the neighborhood” is *paṛay*, and *paṛar lok* are the locals. Only the flapped *ṛ* sets it apart from *para*, “to be able,” and many speakers in Bangladesh say the two alike.
     culturalNote: A *paṛa* is a few streets where people know each other, often with its own tea stall and club. In Dhaka you will also hear *môholla* and *elaka*.
     examples:
       - id: tea_with_the_neighbors_para_neighborhood_1
@@ -112,7 +112,7 @@ exercises:
     sentence: tea_with_the_neighbors_para_neighborhood_1
     words: [para_neighborhood]
     gap: পাড়ায়
-    distractors: [পাড়ার, পাড়াকে]
+    distractors: [পাড়া, পাড়াকে]
   - type: multipleChoice
     sentence: tea_with_the_neighbors_shadharonoto_1
     words: [shadharonoto]
@@ -142,7 +142,7 @@ exercises:
       - intent: 'Say that you like it, and give two reasons: the market is near and the neighbors are kind'
         word: tachhara
         sentence:
-          script: খুব ভালো লাগছে। বাজার কাছে, তাছাড়া প্রতিবেশীরাও খুব ভালো।
+          script: খুব ভালো লাগছে। বাজার কাছেই, তাছাড়া প্রতিবেশীরাও খুব ভালো।
           english: I like it a lot. The market is near, and besides, the neighbors are very kind.
         distractors:
           - script: তেমন ভালো লাগছে না। বাজার দূরে, তাছাড়া রাস্তাও খুব খারাপ।

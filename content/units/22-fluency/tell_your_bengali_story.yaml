@@ -3,8 +3,8 @@ title: How you learned Bengali
 goal: Explain how and why you learned the language.
 grammar: []
 tip:
-  title: Say what you hope for with jêno.
-  text: 'After a verb of wanting, *jêno* introduces the wish, with its verb in the simple present: *ami chai shôbai jêno amar kôtha bojhe*, “I want everyone to understand me.” After *mone hôy*, it means “as if.” To tell your story, use the habitual past for how things were, *kichhui bujhtam na*, and the present for now.'
+  title: Say how it feels with jêno.
+  text: 'After *mone hôy* or *mone hocchhe*, *jêno* means “as if”: *mone hôy jêno baṛitei achhi*, “it feels as if I’m at home.” With the simple present it can also make a wish: *shôbai jêno amar kôtha bojhe*, “may everyone understand me.” To tell your story, use the habitual past for how things were, *kichhui bujhtam na*, and the present for now.'
 words:
   - id: bangali
     script: বাঙালি
@@ -15,7 +15,8 @@ words:
     usageNote: It names the people, their food and their ways, while the language is *bangla*. “Like a Bengali” is *bangalir môto*.
     culturalNote: It includes Muslims, Hindus, Buddhists and Christians on both sides of the border. *bangladeshi* is a nationality, and not every Bangladeshi is Bengali.
     examples:
-      - script: আমার অনেক বাঙালি বন্ধু আছে।
+      - id: tell_your_bengali_story_bangali_1
+        script: আমার অনেক বাঙালি বন্ধু আছে।
         english: I have a lot of Bengali friends.
       - script: আপনি তো একদম বাঙালি হয়ে গেছেন!
         english: You’ve become a real Bengali! (polite)
@@ -52,7 +53,7 @@ words:
     english: experience
     partOfSpeech: noun
     usageNote: It covers both something you lived through and the experience on a résumé. An experience “happens” to you, with *hôwa*.
-    culturalNote: Expect to be asked about yours at the end of any trip. One small story will please people more than general praise.
+    culturalNote: It is a slightly formal word, at home in job interviews and travel writing. A friend who wants to hear about your trip will just ask *kêmon laglo?*, “how was it?”
     examples:
       - script: দারুণ একটা অভিজ্ঞতা হলো।
         english: That was a great experience.
@@ -106,8 +107,15 @@ exercises:
     word: uccharon
     distractors: [obhijog, onushthan, obhinondon]
   - type: multipleChoice
-    word: bangali
-    distractors: [bideshi, protibeshi, shikkhok]
+    sentence: tell_your_bengali_story_bangali_1
+    words: [bangali]
+    distractors:
+      - script: আমার অনেক বাংলা বই আছে।
+        english: I have a lot of Bengali books.
+      - script: আমার কোনো বাঙালি বন্ধু নেই।
+        english: I don’t have any Bengali friends.
+      - script: আমার অনেক বিদেশি বন্ধু আছে।
+        english: I have a lot of foreign friends.
   - type: matching
     words: [obbhash, ontoto, emon, jeno, obhiggota]
   - type: multipleChoice

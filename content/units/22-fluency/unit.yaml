@@ -53,7 +53,7 @@ words:
     romanization: shômporko
     english: relationship
     partOfSpeech: noun
-    usageNote: It covers family ties, friendship and romance. After a noun, *shômporke* means “about.”
+    usageNote: It covers family ties, friendship and romance. *shômporke* is “by relation” before a family term, and “about” after a topic.
     culturalNote: Bengalis like to work out exactly how two people are related, because the answer settles what they call each other.
     examples:
       - script: ওদের সম্পর্ক খুব ভালো।

@@ -4,7 +4,7 @@ goal: Thank your hosts and say a proper farewell.
 grammar: []
 tip:
   title: Thank people by naming what they did.
-  text: 'Among those close to you, a bare *dhonnobad* can sound distant. Say what you will remember: *apnader kôtha mone thakbe*, “I’ll remember you all,” where *kôtha* after a possessive means “about.” Then leave as you did in your first unit, with *ashi*, and promise *abar ashbo*.'
+  text: 'Among those close to you, a bare *dhonnobad* can sound distant. Say what you will remember: *apnader kôtha mone rakhbo*, “I’ll remember you all,” where *kôtha* after a possessive means “about.” Then leave as you did in your first unit, with *ashi*, and promise *abar ashbo*.'
 words:
   - id: biday
     script: বিদায়
