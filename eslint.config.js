@@ -1,7 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const TEST_FILES = ['**/__tests__/**', 'src/test-utils/**'];
+const TEST_FILES = ['e2e/**', '**/__tests__/**', 'src/test-utils/**'];
 
 // Each layer may import only the layers after it.
 const LAYERS = [

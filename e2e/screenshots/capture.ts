@@ -1,7 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
-import type { ScenarioName } from '../../dev/scenarios';
-import { buildRecords, type History } from '../../dev/scenarios';
+import { buildRecords, type History, type ScenarioName } from '../../dev/scenarios';
 import { bundledPack } from '../../src/content/generated/bundledPack';
 import { RECORD_NAMES, serializeRecord } from '../../src/domain/recordFormat';
 import type { Records } from '../../src/domain/records';

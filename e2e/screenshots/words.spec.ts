@@ -78,7 +78,7 @@ defineTour('phrases and alphabet', async (learner, captureScreen) => {
   await learner.pressButton(/^খ /);
   await captureScreen('alphabet-letter');
   await learner.pressButton('Done');
-  await learner.pressButton(/^Reading our spelling/);
+  await learner.pressButton(/^Romanization guide/);
   await captureScreen('romanization-guide');
   await learner.pressButton('Back');
   await learner.pressButton('Practice reading');

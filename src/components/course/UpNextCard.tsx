@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Lesson } from '../../domain/pack';
 import { isUnitAccessible } from '../../domain/unlocking';
 import { useAppNavigation, useSessionLauncher } from '../../hooks/useNavigation';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useCourse } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { startLesson } from '../../stores/sessionStart';
@@ -23,6 +24,7 @@ interface FeaturedCardProps {
 
 function FeaturedCard({ label, title, actionLabel, actionIcon, onPress }: FeaturedCardProps) {
   const palette = usePalette();
+  const { isNarrow } = useScreenSize();
   return (
     <LinearGradient
       colors={[palette.featureStart, palette.featureEnd]}
@@ -30,7 +32,7 @@ function FeaturedCard({ label, title, actionLabel, actionIcon, onPress }: Featur
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      <CornerAlpona size={176} color="featureAccent" />
+      <CornerAlpona size={isNarrow ? 116 : 176} color="featureAccent" />
       <AppText variant="label" color="featureLabel">
         {label}
       </AppText>

@@ -41,7 +41,7 @@ export function AnswerOption(props: AnswerOptionProps) {
       onPress={onPress}
       tone={state}
       style={isCentered && styles.cell}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isCentered && styles.cellContent]}
     >
       {!isCentered && (
         <View style={styles.marker}>
@@ -70,7 +70,12 @@ export function AnswerOption(props: AnswerOptionProps) {
           </Romanization>
         </View>
       ) : (
-        <AppText variant="heading" color={color} isCentered={isCentered} style={styles.text}>
+        <AppText
+          variant="heading"
+          color={color}
+          isCentered={isCentered}
+          style={[styles.text, isCentered && styles.cellText]}
+        >
           {text}
         </AppText>
       )}
@@ -85,6 +90,8 @@ export function AnswerOption(props: AnswerOptionProps) {
 
 const useStyles = createStyles(palette => ({
   cell: { flex: 1 },
+  cellContent: { paddingHorizontal: 6 },
+  cellText: { fontSize: 15, lineHeight: 20 },
   content: {
     minHeight: 56,
     paddingHorizontal: GAP,
@@ -103,7 +110,7 @@ const useStyles = createStyles(palette => ({
     borderColor: palette.outline,
   },
   number: { letterSpacing: 0 },
-  cornerMarker: { position: 'absolute', top: 5, right: 7 },
+  cornerMarker: { position: 'absolute', top: 3, right: 5 },
   text: { flex: 1 },
   inlineText: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   centeredText: { alignItems: 'stretch' },

@@ -1,21 +1,23 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import type { DialogueLine } from '../../domain/questions/types';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { createStyles, RADIUS } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { FadeIn } from '../ui/FadeIn';
 import { Sentence } from '../words/Sentence';
 
-interface DialogueBubbleProps {
+interface DialogueBubbleProps extends Pick<ViewProps, 'onLayout'> {
   line: DialogueLine;
   withheldWordIds: string[];
 }
 
-export function DialogueBubble({ line, withheldWordIds }: DialogueBubbleProps) {
+export function DialogueBubble({ line, withheldWordIds, onLayout }: DialogueBubbleProps) {
   const styles = useStyles();
+  const { isNarrow } = useScreenSize();
   return (
-    <FadeIn style={[styles.row, line.isLearner && styles.learnerRow]}>
-      {!line.isLearner && (
+    <FadeIn onLayout={onLayout} style={[styles.row, line.isLearner && styles.learnerRow]}>
+      {!line.isLearner && !isNarrow && (
         <View aria-hidden style={styles.avatar}>
           <AppText variant="heading" color="onStatus" maxFontSizeMultiplier={1.2}>
             {line.speaker.charAt(0)}
@@ -34,7 +36,7 @@ export function DialogueBubble({ line, withheldWordIds }: DialogueBubbleProps) {
 
 const useStyles = createStyles(palette => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  learnerRow: { justifyContent: 'flex-end', paddingLeft: 32 },
+  learnerRow: { justifyContent: 'flex-end', paddingLeft: 16 },
   avatar: {
     width: 32,
     height: 32,

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { gradeDialogue } from '../../domain/questions/grading';
 import type { DialogueQuestion, DialogueReply } from '../../domain/questions/types';
@@ -39,7 +39,6 @@ export function DialogueExercise({
   const course = useCourse();
   const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
-  const scrolledReplyIndex = useRef(0);
   const [replyIndex, setReplyIndex] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [checkedIndexes, setCheckedIndexes] = useState<number[]>([]);
@@ -66,11 +65,8 @@ export function DialogueExercise({
     setReplyIndex(replyIndex + 1);
   };
 
-  const scrollToNewLines = () => {
-    if (scrolledReplyIndex.current === replyIndex) return;
-    scrolledReplyIndex.current = replyIndex;
-    scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
-  };
+  const scrollToNewLine = ({ nativeEvent }: LayoutChangeEvent) =>
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
 
   return (
     <ExerciseLayout
@@ -86,10 +82,14 @@ export function DialogueExercise({
       feedback={reply && isChecked ? buildFeedback(question, reply, checkedIndex) : undefined}
       onContinue={continueDialogue}
       scrollRef={scrollRef}
-      onContentSizeChange={scrollToNewLines}
     >
       {visibleLines.map((line, index) => (
-        <DialogueBubble key={index} line={line} withheldWordIds={withheldWordIds} />
+        <DialogueBubble
+          key={index}
+          line={line}
+          withheldWordIds={withheldWordIds}
+          onLayout={replyIndex > 0 && index === firstNewLineIndex ? scrollToNewLine : undefined}
+        />
       ))}
       {reply && (
         <>

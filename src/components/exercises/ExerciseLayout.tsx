@@ -1,15 +1,15 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLUMN_STYLE, GAP } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { FadeIn } from '../ui/FadeIn';
-import { useBottomPadding } from '../ui/Screen';
+import { ScreenFooter } from '../ui/Screen';
 import { FeedbackPanel } from './FeedbackPanel';
 import type { Feedback } from './types';
 
-interface ExerciseLayoutProps extends Pick<ScrollViewProps, 'onContentSizeChange'> {
+interface ExerciseLayoutProps {
   label?: string;
   title: string;
   /** The buttons below the exercise. Feedback covers them. */
@@ -21,9 +21,7 @@ interface ExerciseLayoutProps extends Pick<ScrollViewProps, 'onContentSizeChange
 }
 
 export function ExerciseLayout(props: ExerciseLayoutProps) {
-  const { label, title, actions, feedback, onContinue, scrollRef, onContentSizeChange, children } =
-    props;
-  const paddingBottom = useBottomPadding();
+  const { label, title, actions, feedback, onContinue, scrollRef, children } = props;
   const [feedbackHeight, setFeedbackHeight] = useState(0);
   const [actionsHeight, setActionsHeight] = useState(0);
   useAnnouncement(title);
@@ -33,7 +31,7 @@ export function ExerciseLayout(props: ExerciseLayoutProps) {
 
   return (
     <View style={styles.container}>
-      <ScrollView ref={scrollRef} onContentSizeChange={onContentSizeChange}>
+      <ScrollView ref={scrollRef}>
         <FadeIn style={[styles.content, { marginBottom: coveredHeight }]}>
           <View>
             {label !== undefined && (
@@ -48,13 +46,13 @@ export function ExerciseLayout(props: ExerciseLayoutProps) {
           {children}
         </FadeIn>
       </ScrollView>
-      <View
+      <ScreenFooter
         aria-hidden={feedback !== undefined}
         onLayout={event => setActionsHeight(event.nativeEvent.layout.height)}
-        style={[styles.actions, { paddingBottom }, feedback && styles.covered]}
+        style={feedback && styles.covered}
       >
         {actions}
-      </View>
+      </ScreenFooter>
       {feedback && (
         <FeedbackPanel
           feedback={feedback}
@@ -69,6 +67,5 @@ export function ExerciseLayout(props: ExerciseLayoutProps) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { ...COLUMN_STYLE, paddingBottom: GAP, gap: GAP },
-  actions: { ...COLUMN_STYLE, paddingTop: 8 },
   covered: { opacity: 0, pointerEvents: 'none' },
 });

@@ -46,39 +46,41 @@ export function FillBlankExercise(props: ExerciseProps<FillBlankQuestion>) {
       onContinue={onContinue}
     >
       <PromptCard>
-        <View
-          accessible
-          accessibilityLanguage={BENGALI_LANGUAGE}
-          aria-label={replaceToken(
-            subject.script,
-            gapIndex,
-            selectedOption?.script ?? t('exercises.fillBlank.gap'),
-          )}
-          style={styles.sentence}
-        >
-          {splitTokens(subject.script).map(({ prefix, text, suffix }, index) =>
-            index === gapIndex ? (
-              <View key={index} style={styles.gapToken}>
-                <View style={styles.gap}>
-                  <BengaliText color="accentForeground" isCentered style={styles.script}>
-                    {selectedOption?.script ?? ' '}
-                  </BengaliText>
+        <View style={styles.prompt}>
+          <View
+            accessible
+            accessibilityLanguage={BENGALI_LANGUAGE}
+            aria-label={replaceToken(
+              subject.script,
+              gapIndex,
+              selectedOption?.script ?? t('exercises.fillBlank.gap'),
+            )}
+            style={styles.sentence}
+          >
+            {splitTokens(subject.script).map(({ prefix, text, suffix }, index) =>
+              index === gapIndex ? (
+                <View key={index} style={styles.gapToken}>
+                  <View style={styles.gap}>
+                    <BengaliText color="accentForeground" isCentered style={styles.script}>
+                      {selectedOption?.script ?? ' '}
+                    </BengaliText>
+                  </View>
+                  <BengaliText style={styles.script}>{suffix}</BengaliText>
                 </View>
-                <BengaliText style={styles.script}>{suffix}</BengaliText>
-              </View>
-            ) : (
-              <BengaliText key={index} style={styles.script}>
-                {prefix + text + suffix}
-              </BengaliText>
-            ),
-          )}
+              ) : (
+                <BengaliText key={index} style={styles.script}>
+                  {prefix + text + suffix}
+                </BengaliText>
+              ),
+            )}
+          </View>
+          <Romanization isCentered>
+            {replaceToken(subject.romanization, gapIndex, selectedOption?.romanization ?? GAP_TEXT)}
+          </Romanization>
+          <AppText color="foregroundSecondary" isCentered>
+            {subject.english}
+          </AppText>
         </View>
-        <Romanization isCentered>
-          {replaceToken(subject.romanization, gapIndex, selectedOption?.romanization ?? GAP_TEXT)}
-        </Romanization>
-        <AppText color="foregroundSecondary" isCentered>
-          {subject.english}
-        </AppText>
       </PromptCard>
       <OptionList
         options={options}
@@ -93,6 +95,7 @@ export function FillBlankExercise(props: ExerciseProps<FillBlankQuestion>) {
 }
 
 const useStyles = createStyles(palette => ({
+  prompt: { width: '100%', gap: 6 },
   sentence: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8 },
   script: { fontSize: 27, lineHeight: 42 },
   gapToken: { flexDirection: 'row', gap: 2 },

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { gradeFlashcard } from '../../domain/questions/grading';
 import type { FlashcardQuestion } from '../../domain/questions/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAutoplay } from '../../hooks/useAutoplay';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { t } from '../../i18n';
 import { GAP } from '../../theme';
 import { CornerAlpona } from '../ui/Alpona';
@@ -22,7 +23,8 @@ export function FlashcardExercise(props: ExerciseProps<FlashcardQuestion>) {
   const { question, result, onSubmit, onContinue } = props;
   const { subject, frontLanguage } = question;
   const [flipCount, setFlipCount] = useState(0);
-  const minHeight = Math.min(500, useWindowDimensions().height * 0.54);
+  const { height, isShort } = useScreenSize();
+  const minHeight = Math.min(500, height * 0.54);
 
   const isRevealed = flipCount > 0;
   const isFrontShown = flipCount % 2 === 0;
@@ -72,7 +74,7 @@ export function FlashcardExercise(props: ExerciseProps<FlashcardQuestion>) {
         onSwipe={submitGrade}
       >
         <Card style={[styles.card, { minHeight }]}>
-          <CornerAlpona size={150} />
+          <CornerAlpona size={isShort ? 96 : 150} />
           <FlatPressable
             accessibilityHint={t('exercises.flashcard.flip')}
             onPress={flipCard}
@@ -98,7 +100,7 @@ export function FlashcardExercise(props: ExerciseProps<FlashcardQuestion>) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: 24, gap: GAP },
-  text: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 10 },
+  text: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
   grades: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   grade: { flexGrow: 1, minWidth: '45%' },
 });

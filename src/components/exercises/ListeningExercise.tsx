@@ -4,6 +4,7 @@ import { gradeChoice } from '../../domain/questions/grading';
 import type { ChoiceQuestion } from '../../domain/questions/types';
 import { SKIPPED_RESULT } from '../../domain/scoring';
 import { useAutoplay } from '../../hooks/useAutoplay';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { AudioControls } from '../ui/AudioButton';
@@ -19,6 +20,7 @@ export function ListeningExercise(props: ExerciseProps<ChoiceQuestion> & { onSki
   const { question, result, onSubmit, onContinue, onSkip } = props;
   const { subject } = question;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const { isShort } = useScreenSize();
   const hasClip = useServices().audio.hasClip(subject.audioFile);
 
   const reportFailure = () => onSubmit(SKIPPED_RESULT);
@@ -37,19 +39,26 @@ export function ListeningExercise(props: ExerciseProps<ChoiceQuestion> & { onSki
     <ExerciseLayout
       title={t('exercises.listening.title')}
       actions={
-        <>
-          <TextButton label={t('exercises.listening.skip')} onPress={onSkip} />
-          <CheckButton
-            answer={selectedIndex}
-            onCheck={index => onSubmit(gradeChoice(question, index))}
-          />
-        </>
+        <CheckButton
+          answer={selectedIndex}
+          onCheck={index => onSubmit(gradeChoice(question, index))}
+        />
       }
       feedback={result && { outcome: result.outcome, answers: [subject], explanation }}
       onContinue={onContinue}
     >
       <PromptCard>
-        <AudioControls text={subject} variant="large" isTextHidden onFailure={reportFailure} />
+        <AudioControls
+          text={subject}
+          variant={isShort ? 'regular' : 'large'}
+          isTextHidden
+          onFailure={reportFailure}
+        />
+        <TextButton
+          label={t('exercises.listening.skip')}
+          isDisabled={result !== undefined}
+          onPress={onSkip}
+        />
       </PromptCard>
       <OptionList
         options={question.options}

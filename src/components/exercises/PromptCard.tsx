@@ -1,38 +1,55 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BengaliString } from '../../domain/pack';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { AppText } from '../ui/AppText';
 import { BengaliText, chooseHeadlineSize } from '../ui/BengaliText';
 import { Card } from '../ui/Card';
 import { Romanization } from '../ui/Romanization';
 
 export function PromptCard({ children }: { children: ReactNode }) {
-  return <Card style={styles.card}>{children}</Card>;
+  const { isShort } = useScreenSize();
+  return <Card style={[styles.card, isShort && styles.shortCard]}>{children}</Card>;
 }
 
 export function EnglishPrompt({ english }: { english: string }) {
   return (
-    <AppText variant="prompt" isCentered>
+    <AppText variant="prompt" isCentered style={styles.prompt}>
       {english}
     </AppText>
   );
 }
 
 export function BengaliPrompt({ text, isRevealed }: { text: BengaliString; isRevealed?: boolean }) {
+  const { isShort } = useScreenSize();
+  const shortScreenSize = text.script.includes(' ') ? 'regular' : 'large';
   return (
-    <>
-      <BengaliText size={chooseHeadlineSize(text.script)} isCentered style={styles.script}>
+    <View style={styles.prompt}>
+      <BengaliText size={isShort ? shortScreenSize : chooseHeadlineSize(text.script)} isCentered>
         {text.script}
       </BengaliText>
-      <Romanization variant="prompt" isCentered isRevealed={isRevealed}>
+      <Romanization
+        variant={isShort ? 'romanization' : 'prompt'}
+        isCentered
+        isRevealed={isRevealed}
+      >
         {text.romanization}
       </Romanization>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 10, paddingVertical: 18 },
-  script: { alignSelf: 'stretch', marginBottom: -10 },
+  // On a short screen, what fits shares a row, which leaves room for the options.
+  shortCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 20,
+    rowGap: 4,
+    paddingVertical: 8,
+  },
+  prompt: { maxWidth: '100%' },
 });

@@ -14,7 +14,7 @@ import type { ExerciseProps, Feedback } from './types';
 import { TILE_HEIGHT, WordTile } from './WordTile';
 
 const TILE_GAP = 8;
-const TILES_PER_ROW = 3;
+const TILES_PER_ROW = 4;
 
 function buildFeedback(
   question: SentenceBuildingQuestion,

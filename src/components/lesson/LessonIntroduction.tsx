@@ -22,7 +22,7 @@ export function LessonIntroduction({ lessonId }: { lessonId: string }) {
     >
       <View>
         <AppText variant="label" color="accentForeground">
-          {t('player.newWords')}
+          {t('player.newWords', { wordCount: lesson.newWordIds.length })}
         </AppText>
         <AppText role="heading" variant="display">
           {lesson.title}

@@ -1,6 +1,7 @@
-import { Animated, useWindowDimensions, View } from 'react-native';
+import { Animated, View } from 'react-native';
 
 import { useTimedValue } from '../../hooks/useMotion';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { createStyles, RADIUS, usePalette } from '../../theme';
 import { Alpona } from '../ui/Alpona';
 import { Icon, type IconName } from '../ui/Icon';
@@ -18,7 +19,7 @@ interface SummaryEmblemProps {
 export function SummaryEmblem({ icon, isSuccess, petalCount }: SummaryEmblemProps) {
   const styles = useStyles();
   const palette = usePalette();
-  const size = Math.min(200, useWindowDimensions().height * 0.23);
+  const size = useScreenSize().isShort ? 112 : 200;
   const progress = useTimedValue(1, BLOOM_DURATION_MS, 0);
   const interpolate = (...outputRange: number[] | string[]) =>
     progress.interpolate({ inputRange: [0, 1], outputRange });

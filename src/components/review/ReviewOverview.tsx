@@ -27,7 +27,7 @@ export function ReviewOverview({ dueWordCount, remainingItemCount }: ReviewOverv
   return (
     <View style={styles.container}>
       <Card>
-        <CornerAlpona size={140} />
+        <CornerAlpona size={124} />
         <AppText variant="label" color="accentForeground">
           {t('review.dueToday')}
         </AppText>

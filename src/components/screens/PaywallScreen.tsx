@@ -44,48 +44,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   return (
     <Screen backdrop="alpona">
       <ScreenHeader action="close" />
-      <ScreenBody
-        footer={
-          <>
-            {shownNoticeKind && <StoreNotice kind={shownNoticeKind} />}
-            {isUnavailable ? (
-              <RaisedButton label={t('common.retry')} onPress={retryLoading} />
-            ) : (
-              <RaisedButton
-                label={t(activeRequest === 'purchase' ? 'paywall.purchasing' : 'paywall.subscribe')}
-                isBusy={activeRequest === 'purchase'}
-                isDisabled={!product || activeRequest === 'restore' || noticeKind === 'pending'}
-                onPress={() => product && requestPurchase(product.id)}
-              />
-            )}
-            {product && (
-              <AppText
-                variant="caption"
-                color="foregroundSecondary"
-                isCentered
-                maxFontSizeMultiplier={1.4}
-              >
-                {t(`paywall.${product.period}.terms`, { price: product.displayPrice })}
-              </AppText>
-            )}
-            <View style={styles.links}>
-              <TextButton
-                label={t(activeRequest === 'restore' ? 'paywall.restoring' : 'paywall.restore')}
-                isDisabled={activeRequest !== null}
-                onPress={requestRestore}
-              />
-              <TextButton
-                label={t('paywall.terms')}
-                onPress={() => navigation.navigate('Document', { documentId: 'terms' })}
-              />
-              <TextButton
-                label={t('paywall.privacy')}
-                onPress={() => navigation.navigate('Document', { documentId: 'privacy' })}
-              />
-            </View>
-          </>
-        }
-      >
+      <ScreenBody>
         <View style={styles.pitch}>
           <View>
             <AppText variant="label" color="accentForeground">
@@ -115,6 +74,43 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             onSelect={setPeriod}
           />
         )}
+
+        {shownNoticeKind && <StoreNotice kind={shownNoticeKind} />}
+        {isUnavailable ? (
+          <RaisedButton label={t('common.retry')} onPress={retryLoading} />
+        ) : (
+          <RaisedButton
+            label={t(activeRequest === 'purchase' ? 'paywall.purchasing' : 'paywall.subscribe')}
+            isBusy={activeRequest === 'purchase'}
+            isDisabled={!product || activeRequest === 'restore' || noticeKind === 'pending'}
+            onPress={() => product && requestPurchase(product.id)}
+          />
+        )}
+        {product && (
+          <AppText
+            variant="caption"
+            color="foregroundSecondary"
+            isCentered
+            maxFontSizeMultiplier={1.4}
+          >
+            {t(`paywall.${product.period}.terms`, { price: product.displayPrice })}
+          </AppText>
+        )}
+        <View style={styles.links}>
+          <TextButton
+            label={t(activeRequest === 'restore' ? 'paywall.restoring' : 'paywall.restore')}
+            isDisabled={activeRequest !== null}
+            onPress={requestRestore}
+          />
+          <TextButton
+            label={t('paywall.terms')}
+            onPress={() => navigation.navigate('Document', { documentId: 'terms' })}
+          />
+          <TextButton
+            label={t('paywall.privacy')}
+            onPress={() => navigation.navigate('Document', { documentId: 'privacy' })}
+          />
+        </View>
       </ScreenBody>
     </Screen>
   );

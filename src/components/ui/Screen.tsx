@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { COLUMN_STYLE, createStyles, GAP, SCREEN_MARGIN, usePalette } from '../../theme';
 import { CornerAlpona } from './Alpona';
 
@@ -15,6 +16,7 @@ export function Screen({ backdrop = 'gradient', children, ...viewProps }: Screen
   const styles = useStyles();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { isShort } = useScreenSize();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]} {...viewProps}>
       {backdrop !== 'plain' && (
@@ -23,7 +25,7 @@ export function Screen({ backdrop = 'gradient', children, ...viewProps }: Screen
           style={styles.gradient}
         />
       )}
-      {backdrop === 'alpona' && <CornerAlpona size={230} />}
+      {backdrop === 'alpona' && <CornerAlpona size={isShort ? 130 : 230} />}
       {children}
     </View>
   );
@@ -32,6 +34,19 @@ export function Screen({ backdrop = 'gradient', children, ...viewProps }: Screen
 /** Returns the padding that keeps content clear of the home indicator. */
 export function useBottomPadding(): number {
   return Math.max(useSafeAreaInsets().bottom + 4, SCREEN_MARGIN);
+}
+
+/** Holds the main buttons below a scrolling column, which fades out above them. */
+export function ScreenFooter({ style, children, ...viewProps }: ViewProps) {
+  const styles = useStyles();
+  const { screenBackground } = usePalette();
+  const paddingBottom = useBottomPadding();
+  return (
+    <View style={[styles.footer, { paddingBottom }, style]} {...viewProps}>
+      <LinearGradient colors={[`${screenBackground}00`, screenBackground]} style={styles.fade} />
+      {children}
+    </View>
+  );
 }
 
 interface ScreenBodyProps extends ScrollViewProps {
@@ -55,7 +70,7 @@ export function ScreenBody({ footer, contentContainerStyle, ...scrollProps }: Sc
         ]}
         {...scrollProps}
       />
-      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </>
   );
 }
@@ -64,5 +79,6 @@ const useStyles = createStyles(palette => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.screenBackground },
   gradient: { position: 'absolute', top: 0, right: 0, left: 0, height: 240 },
   column: { ...COLUMN_STYLE, flexGrow: 1, gap: GAP },
-  footer: { ...COLUMN_STYLE, paddingTop: 8, gap: 8 },
+  footer: { ...COLUMN_STYLE, paddingTop: 4, gap: 8 },
+  fade: { position: 'absolute', top: -GAP, right: 0, left: 0, height: GAP, pointerEvents: 'none' },
 }));

@@ -25,5 +25,5 @@ export function TextButton({ label, onPress, isDisabled = false }: TextButtonPro
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12, justifyContent: 'center' },
+  button: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4, justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 export const player = {
   player: {
     progress: 'Exercises answered',
-    newWords: 'New words',
+    newWords: '{{wordCount}} new words · 1 tip',
     exit: {
       lesson: {
         title: 'Leave this lesson?',

@@ -58,7 +58,7 @@ export const reference = {
     },
   },
   guide: {
-    title: 'Reading our spelling',
+    title: 'Romanization guide',
     description: 'What ô, ê, ṭ and the rest sound like',
     introduction:
       'Ektu’s romanization spells the sound of a word, not its letters. Stress the first syllable lightly, and say the rest evenly.',
