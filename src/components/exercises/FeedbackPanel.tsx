@@ -64,7 +64,14 @@ export function FeedbackPanel({ feedback, onContinue, onLayout }: FeedbackPanelP
       offset={48}
       durationMs={200}
       onLayout={onLayout}
-      style={[styles.panel, { paddingBottom, backgroundColor: palette[background] }]}
+      style={[
+        styles.panel,
+        {
+          paddingBottom,
+          backgroundColor: palette[background],
+          boxShadow: `0 -3px 0 ${palette.screenBackground}`,
+        },
+      ]}
     >
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.titleRow}>

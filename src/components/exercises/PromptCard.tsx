@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 20,
     rowGap: 4,
-    paddingVertical: 8,
+    paddingVertical: 10,
   },
   prompt: { maxWidth: '100%' },
 });

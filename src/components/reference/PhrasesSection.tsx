@@ -20,6 +20,12 @@ function CategoryList() {
   const navigation = useAppNavigation();
   return (
     <ScreenBody>
+      <FeatureLink
+        icon="people-outline"
+        title={t('family.title')}
+        description={t('family.description', { count: course.listFamilyTerms().length })}
+        onPress={() => navigation.navigate('FamilyTerms')}
+      />
       {course.listPhraseCategories().map(({ id, icon, title }) => (
         <FeatureLink
           key={id}
@@ -29,12 +35,6 @@ function CategoryList() {
           onPress={() => navigation.navigate('PhraseCategory', { categoryId: id })}
         />
       ))}
-      <FeatureLink
-        icon="people-outline"
-        title={t('family.title')}
-        description={t('family.description', { count: course.listFamilyTerms().length })}
-        onPress={() => navigation.navigate('FamilyTerms')}
-      />
     </ScreenBody>
   );
 }

@@ -11,7 +11,7 @@ import { Screen, ScreenBody } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
 /** The screen area, in square points, that each character of display-size script needs. */
-const DISPLAY_AREA_PER_CHARACTER = 7000;
+const DISPLAY_AREA_PER_CHARACTER = 5200;
 
 export function PhraseDetailScreen({ route }: ScreenProps<'PhraseDetail'>) {
   const phrase = useCourse().getPhrase(route.params.phraseId);

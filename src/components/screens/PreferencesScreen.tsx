@@ -67,6 +67,6 @@ export function PreferencesScreen() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: 4, marginRight: 70 },
+  introduction: { gap: 4 },
   choices: { gap: GAP },
 });

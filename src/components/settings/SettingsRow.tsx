@@ -61,7 +61,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <SettingsRow {...rowProps}>
       <Switch
-        aria-label={rowProps.label}
+        // Unlike View, Switch does not translate `aria-label` for the native control.
+        accessibilityLabel={rowProps.label}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ true: palette.accent, false: palette.neutralBase }}

@@ -27,12 +27,12 @@ export const course = {
   regions: {
     bangladesh: {
       name: 'Bangladesh',
-      description: 'As in Dhaka, where water is pani',
+      description: 'In Dhaka, water is pani',
       sample: 'পানি',
     },
     westBengal: {
       name: 'West Bengal',
-      description: 'As in Kolkata, where water is jôl',
+      description: 'In Kolkata, water is jôl',
       sample: 'জল',
     },
   },
@@ -46,7 +46,7 @@ export const course = {
     privacy: 'No account. Works offline.',
     getStarted: 'Get started',
     preferencesTitle: 'Make it yours',
-    preferencesHint: 'You can change both later in Settings.',
+    preferencesHint: 'Change these any time in Settings.',
     goals: {
       minutes5: 'About one lesson a day.',
       minutes10: 'About two lessons a day, or one and a review.',
