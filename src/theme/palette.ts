@@ -13,7 +13,7 @@ export const LIGHT_PALETTE = {
   accent: '#C58B1B',
   accentBase: '#96660A',
   onAccent: '#3A2400',
-  accentForeground: '#8B5A00',
+  accentForeground: '#875700',
   accentContainer: '#F6ECDA',
   accentOutline: '#E3C78F',
 
