@@ -55,7 +55,7 @@ words:
     forms:
       - { script: আমিও, romanization: amio, english: I too, grammar: inclusive }
       - { script: আমার, romanization: amar, english: my, grammar: possessive }
-      - { script: আমারও, romanization: amaro, english: mine too, grammar: possessive }
+      - { script: আমারও, romanization: amaro, english: 'my … too, mine too', grammar: possessive }
       - { script: আমাকে, romanization: amake, english: me, grammar: objective }
       - { script: আমাকেও, romanization: amakeo, english: me too, grammar: objective }
       - { script: আমরা, romanization: amra, english: we, grammar: plural_pronouns }
@@ -79,7 +79,7 @@ words:
       - { script: আপনিও, romanization: apnio, english: you too (polite), grammar: inclusive }
       - { script: আপনার, romanization: apnar, english: your (polite), grammar: possessive }
       - { script: আপনারও, romanization: apnaro, english: yours too (polite), grammar: possessive }
-      - { script: আপনাকে, romanization: apnake, english: to you (polite), grammar: objective }
+      - { script: আপনাকে, romanization: apnake, english: 'you, to you (polite)', grammar: objective }
       - { script: আপনাকেও, romanization: apnakeo, english: to you too (polite), grammar: objective }
       - { script: আপনারা, romanization: apnara, english: 'you (polite, plural)', grammar: plural_pronouns }
       - { script: আপনাদের, romanization: apnader, english: 'your, to you (polite, plural)', grammar: plural_pronouns }

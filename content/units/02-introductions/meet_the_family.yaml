@@ -15,7 +15,7 @@ words:
       - { script: তুমিও, romanization: tumio, english: you too (familiar) }
       - { script: তোমার, romanization: tomar, english: your (familiar) }
       - { script: তোমারও, romanization: tomaro, english: yours too (familiar) }
-      - { script: তোমাকে, romanization: tomake, english: to you (familiar), grammar: objective }
+      - { script: তোমাকে, romanization: tomake, english: 'you, to you (familiar)', grammar: objective }
       - { script: তোমাকেও, romanization: tomakeo, english: to you too (familiar), grammar: objective }
       - { script: তোমরা, romanization: tomra, english: 'you (familiar, plural)', grammar: plural_pronouns }
       - { script: তোমাদের, romanization: tomader, english: 'your, to you (familiar, plural)', grammar: plural_pronouns }

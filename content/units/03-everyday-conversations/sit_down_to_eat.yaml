@@ -94,7 +94,7 @@ words:
     partOfSpeech: verb
     forms:
       - { script: হোক, romanization: hok, english: may it be, grammar: third_person_wishes }
-      - { script: হয়েছে, romanization: hoyechhe, english: 'has turned out, has happened' }
+      - { script: হয়েছে, romanization: hoyechhe, english: 'has become, has turned out, has happened' }
     usageNote: 'Two forms do most of the work: *hôbe*, “it will be” or “that will do,” and *hoyechhe*, “it has turned out.” At a stall, *cha hôbe?* asks whether there is tea to be had.'
     culturalNote: When a host keeps serving, hold your hand over your plate and say *hoyechhe, hoyechhe*, “that’s enough.” One more spoonful usually arrives anyway.
     examples:

@@ -13,7 +13,7 @@ words:
     partOfSpeech: pronoun
     searchTerms: [nobody]
     forms:
-      - { script: কারও, romanization: karo, english: someone’s }
+      - { script: কারও, romanization: karo, english: 'someone’s, anyone’s' }
       - { script: কাউকে, romanization: kauke, english: 'anyone, someone (as an object)' }
     usageNote: 'With *na* or *nei* it means “nobody.” As an object it changes to *kauke*: *kauke chini na*, “I don’t know anyone.”'
     culturalNote: At an open door or an unattended shop, people call out *keu achhen?* rather than walk in.
@@ -70,7 +70,7 @@ words:
     english: there (in sight)
     partOfSpeech: adverb
     forms:
-      - { script: ওখান, romanization: okhan, english: there (before theke) }
+      - { script: ওখান, romanization: okhan, english: there (in “from there”) }
       - { script: ওখানকার, romanization: okhankar, english: of that place }
       - { script: ওখানেই, romanization: okhanei, english: right there }
     usageNote: It pairs with *ekhane*, “here,” as *oṭa* does with *eṭa*. Before *theke* it shortens to *okhan*.

@@ -97,7 +97,7 @@ words:
     partOfSpeech: postposition
     synonyms: [shathe]
     forms:
-      - { script: কাছ, romanization: kachh, english: someone’s side (before theke) }
+      - { script: কাছ, romanization: kachh, english: someone’s side (in “from someone”) }
       - { script: কাছেই, romanization: kachhei, english: close by, grammar: emphatic }
     usageNote: It follows a possessive. *amar kachhe* is “on me” or “in my keeping,” while *baṛir kachhe* is “near the house.”
     culturalNote: 'Visits to a person go “to their side”: children run *mayer kachhe*, to their mother, and patients go *ḍaktarer kachhe*, to the doctor.'

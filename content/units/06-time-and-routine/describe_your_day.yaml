@@ -56,7 +56,7 @@ words:
       - script: আজ রাতে কী খাবেন?
         english: What will you eat tonight? (polite)
       - id: describe_your_day_sleep_at_ten
-        script: আমি রাত দশটায় ঘুমাই।
+        script: আমি রাত দশটায় <ঘুমাই|ঘুমোই>।
         english: I go to sleep at ten at night.
   - id: ofish
     script: অফিস
@@ -88,12 +88,13 @@ words:
     romanization: ghumano
     english: to sleep
     partOfSpeech: verb
-    usageNote: It means both to be asleep and to go to sleep. “I sleep” is *ghumai*, which in Kolkata is often *ghumoi*.
+    regionalVariant: { region: westBengal, script: ঘুমোনো, romanization: ghumono }
+    usageNote: It means both to be asleep and to go to sleep. “I sleep” is *ghumai* in Dhaka and usually *ghumoi* in Kolkata.
     culturalNote: Small children usually sleep beside their parents or a grandparent, often under one big mosquito net.
     examples:
-      - script: বাবা দুপুরে একটু ঘুমান।
+      - script: বাবা দুপুরে একটু <ঘুমান|ঘুমোন>।
         english: Dad takes a little nap in the early afternoon.
-      - script: আমি এখন ঘুমাতে যাব।
+      - script: আমি এখন <ঘুমাতে|ঘুমোতে> যাব।
         english: I’m going to bed now.
 exercises:
   - { type: matching, words: [shokal, dupur, bikel, shondha, rat] }
@@ -116,7 +117,7 @@ exercises:
     distractors:
       - script: আমি রাত দশটায় ফিরি।
         english: I get back at ten at night.
-      - script: আমি রাত <নয়টায়|নটায়> ঘুমাই।
+      - script: আমি রাত <নয়টায়|নটায়> <ঘুমাই|ঘুমোই>।
         english: I go to sleep at nine at night.
       - script: আমি সকাল দশটায় উঠি।
         english: I get up at ten in the morning.
@@ -151,7 +152,7 @@ exercises:
           script: দুপুরে অফিসে থাকি।
           english: I’m at the office at midday.
         distractors:
-          - script: দুপুরে বাড়িতে ঘুমাই।
+          - script: দুপুরে বাড়িতে <ঘুমাই|ঘুমোই>।
             english: I sleep at home at midday.
       - speaker: neighbor
         script: ফেরেন কখন? অনেক রাতে?

@@ -58,7 +58,7 @@ words:
       - id: running_late_one_hour
         script: যেতে এক ঘণ্টা লাগে।
         english: It takes an hour to get there.
-      - script: আমি আট ঘণ্টা ঘুমাই।
+      - script: আমি আট ঘণ্টা <ঘুমাই|ঘুমোই>।
         english: I sleep for eight hours.
   - id: toiri
     script: তৈরি
@@ -80,7 +80,7 @@ words:
     partOfSpeech: adverb
     searchTerms: [ago]
     forms:
-      - { script: আগের, romanization: ager, english: previous }
+      - { script: আগের, romanization: ager, english: 'earlier, previous' }
     usageNote: After a possessive it means “before,” and after a length of time “ago.” At the start of a sentence it means “first.”
     culturalNote: '*age khan*, “eat first,” is how a host puts off whatever business you came about.'
     examples:

@@ -166,5 +166,5 @@ exercises:
           - script: মাঝে মাঝে বন্ধুরা বাড়িতে আসে।
             english: Friends sometimes come to my house.
       - speaker: colleague
-        script: আমিও সবসময় ভাবি@bhaba কোথাও যাব। তারপর সারাদিন ঘুমাই!
+        script: আমিও সবসময় ভাবি@bhaba কোথাও যাব। তারপর সারাদিন <ঘুমাই|ঘুমোই>!
         english: I always think I’ll go somewhere too. Then I sleep all day!

@@ -39,9 +39,9 @@ words:
   - id: kata
     script: কাটা
     romanization: kaṭa
-    english: to cut
+    english: to cut, to pass (of time)
     partOfSpeech: verb
-    usageNote: It serves for vegetables, hair and nails, and also for buying a ticket. Keep the vowel clear of the nose, since *kãṭa* is a thorn or a fish bone.
+    usageNote: It serves for vegetables, hair and nails, for buying a ticket, and for a day or a year going by. Keep the vowel clear of the nose, since *kãṭa* is a thorn or a fish bone.
     culturalNote: Many cooks slice on a *bõṭi*, an upright curved blade on a base that rests on the floor. The blade stays still and the food moves.
     examples:
       - id: help_in_the_kitchen_cutting_mango

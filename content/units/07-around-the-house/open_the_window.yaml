@@ -170,5 +170,5 @@ exercises:
           - script: <জানালাটা|জানলাটা> বন্ধ করব?
             english: Shall I close the window?
       - speaker: anjali
-        script: হ্যাঁ, খোলো। পাখাটা আমার মতো, দুপুরে ঘুমায়!
+        script: হ্যাঁ, খোলো। পাখাটা আমার মতো, দুপুরে <ঘুমায়|ঘুমোয়>!
         english: Yes, open it. That fan is like me. It sleeps in the afternoon!

@@ -164,7 +164,7 @@ exercises:
         english: Great! Then Tanvir will do the laundry. But where is he?
       - intent: Tell her he is asleep on the roof
         word: chhad
-        script: ও ছাদে ঘুমাচ্ছে!
+        script: ও ছাদে <ঘুমাচ্ছে|ঘুমোচ্ছে>!
         english: He’s sleeping on the roof!
         distractors:
           - script: ও বাইরে যাচ্ছে!

@@ -33,7 +33,7 @@ words:
       - id: tour_the_home_lovely_room
         script: ঘরটা খুব সুন্দর!
         english: The room is lovely!
-      - script: বাবা ঘরে ঘুমাচ্ছেন।
+      - script: বাবা ঘরে <ঘুমাচ্ছেন|ঘুমোচ্ছেন>।
         english: Dad is sleeping in his room.
   - id: rannaghor
     script: রান্নাঘর

@@ -46,7 +46,7 @@ words:
     examples:
       - script: রাতে মশারি লাগবে?
         english: Will you need a mosquito net at night?
-      - script: বাচ্চাটা মশারির ভেতরে ঘুমাচ্ছে।
+      - script: বাচ্চাটা মশারির ভেতরে <ঘুমাচ্ছে|ঘুমোচ্ছে>।
         english: The baby is sleeping inside the mosquito net.
   - id: shaban
     script: সাবান

@@ -3,7 +3,7 @@ title: Have you eaten?
 goal: Say what you have already done.
 grammar: [present_perfect]
 tip:
-  title: An *-e-* in the middle means it is done.
+  title: An “e” in the middle means it is done.
   text: '*korchhi* is “I’m doing,” while *korechhi* is “I have done,” with the same endings for each person: *korechho*, *korechhen*, *korechhe*. Short verbs change more, so learn *kheyechhi* (eaten), *peyechhi* (got), *eshechhi* (come) and *hoyechhe* (happened) as they are. Bengali also uses this tense for much that English puts in the simple past.'
 words:
   - id: shesh

@@ -3,7 +3,7 @@ title: How was your day?
 goal: Say where you were and what you did.
 grammar: [simple_past]
 tip:
-  title: Tell what happened with an *l* ending.
+  title: Tell what happened with an “l” ending.
   text: 'The simple past ends in *-lam* for *ami*, *-le* for *tumi*, *-len* for *apni* and *-lo* for *o*: *korlam*, *korle*, *korlen*, *korlo*. It suits recent events and telling things in order; “went” and “came” are the irregular *gelam* and *elam*. The past also needs a word for “was,” so *ami bêsto* becomes *ami bêsto chhilam*.'
 words:
   - id: goto
@@ -91,7 +91,7 @@ words:
     partOfSpeech: adverb
     synonyms: [okhane]
     forms:
-      - { script: সেখান, romanization: shekhan, english: there (before থেকে) }
+      - { script: সেখান, romanization: shekhan, english: there (in “from there”) }
       - { script: সেখানকার, romanization: shekhankar, english: of that place }
       - { script: সেখানেই, romanization: shekhanei, english: in that very place }
     usageNote: It refers back to a place that has just been named. For a place you can point to, use *okhane*.

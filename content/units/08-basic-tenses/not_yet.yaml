@@ -3,7 +3,7 @@ title: Not yet
 goal: Say what you haven’t done.
 grammar: [perfect_negative]
 tip:
-  title: For “haven’t,” add *-ni* to the present.
+  title: For “haven’t,” add “ni” to the present.
   text: 'The perfect never takes *na*. Go back to the simple present and attach *-ni*: *kheyechhi*, “I have eaten,” becomes *khaini*, “I haven’t eaten,” and *dekhechhen* becomes *dêkhenni*. Keep it apart from *khai na*, which means that you don’t eat the thing at all.'
 words:
   - id: ekhono
@@ -17,7 +17,7 @@ words:
       - id: not_yet_not_eaten_yet
         script: এখনো খাইনি।
         english: I haven’t eaten yet.
-      - script: তানভীর এখনো ঘুমাচ্ছে।
+      - script: তানভীর এখনো <ঘুমাচ্ছে|ঘুমোচ্ছে>।
         english: Tanvir is still sleeping.
   - id: kokhono
     script: কখনো

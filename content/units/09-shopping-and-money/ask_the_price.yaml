@@ -3,7 +3,7 @@ title: Ask the price
 goal: Ask what something costs.
 grammar: []
 tip:
-  title: Ask for “its price” and add *kôto*.
+  title: Ask for “its price” and add “kôto.”
   text: 'The thing takes the possessive, then comes *dam kôto?*: *eṭar dam kôto?* is literally “this one’s price, how much?” The answer is a number followed by *ṭaka*, which is the Bengali word for Indian rupees too. For hundreds, add *-sho* to the number, as in *dusho* and *tinsho*, and put any tens after it.'
 words:
   - id: dam

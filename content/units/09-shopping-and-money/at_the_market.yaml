@@ -3,7 +3,7 @@ title: At the market
 goal: Buy vegetables and eggs by weight or number.
 grammar: []
 tip:
-  title: Amount, item, *din*.
+  title: Say the amount, the item, then “din.”
   text: 'Order by saying the amount, then the item, then *din*, with no word for “of”: *êk keji alu din*. A measure such as *keji* takes the place of the classifier, so you need *-ṭa* only for things sold by the piece: *dôshṭa ḍim*, “ten eggs.” To ask the rate, say *alu kôto kore?*'
 words:
   - id: bajar

@@ -3,7 +3,7 @@ title: Pay and get change
 goal: Pay for your shopping and check the change.
 grammar: []
 tip:
-  title: '*diye* names what you do it with.'
+  title: “diye” names what you do it with.
   text: 'Put *diye* after the tool or means, with no ending on the noun: *karḍ diye*, “by card.” It is not the “with” of company, which is *shathe* or *shôngge*. Bengali also has two kinds of change: small notes and coins are *bhangti* or *khuchro*, while the money that you are owed back is *baki ṭaka*.'
 words:
   - id: mot_total

@@ -3,7 +3,7 @@ title: Try it on
 goal: Try on clothes and ask for another size.
 grammar: [participle]
 tip:
-  title: Link two actions with the *-e* form.
+  title: Link two actions with the form that ends in “e.”
   text: 'Take *-chhi* off the perfect and you have a form that means “having done”: *kinechhi* gives *kine*, and *porechhi* gives *pore*. It never changes, and only the last verb shows person and tense: *jama kine baṛi jabo*, “I’ll buy a shirt and go home.” Put *dêkha* after it to try something out, so *pore dekhun* is “try it on” and *kheye dekhun* is “taste it.”'
 words:
   - id: pora_wear

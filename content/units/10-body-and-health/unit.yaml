@@ -96,7 +96,7 @@ words:
     examples:
       - script: বাবার বুকে ব্যথা হচ্ছে।
         english: Dad is having chest pain.
-      - script: বাচ্চাটা মায়ের বুকে ঘুমাচ্ছে।
+      - script: বাচ্চাটা মায়ের বুকে <ঘুমাচ্ছে|ঘুমোচ্ছে>।
         english: The baby is sleeping on its mother’s chest.
   - id: hatu
     script: হাঁটু

@@ -99,15 +99,15 @@ exercises:
   - { type: multipleChoice, word: bhoy, distractors: [chinta, betha, khide] }
   - type: listening
     sentence:
-      script: <বিড়ালটা|বেড়ালটা> বিছানার নিচে ঘুমাচ্ছে।
+      script: <বিড়ালটা|বেড়ালটা> বিছানার নিচে <ঘুমাচ্ছে|ঘুমোচ্ছে>।
       english: The cat is sleeping under the bed.
     words: [biral]
     distractors:
-      - script: কুকুরটা বিছানার নিচে ঘুমাচ্ছে।
+      - script: কুকুরটা বিছানার নিচে <ঘুমাচ্ছে|ঘুমোচ্ছে>।
         english: The dog is sleeping under the bed.
-      - script: <বিড়ালটা|বেড়ালটা> টেবিলের ওপরে ঘুমাচ্ছে।
+      - script: <বিড়ালটা|বেড়ালটা> টেবিলের ওপরে <ঘুমাচ্ছে|ঘুমোচ্ছে>।
         english: The cat is sleeping on the table.
-      - script: গরুটা গাছের নিচে ঘুমাচ্ছে।
+      - script: গরুটা গাছের নিচে <ঘুমাচ্ছে|ঘুমোচ্ছে>।
         english: The cow is sleeping under the tree.
   - type: fillBlank
     sentence:

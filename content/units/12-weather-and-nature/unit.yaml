@@ -73,7 +73,7 @@ words:
     examples:
       - script: এই ঘরে খুব মশা।
         english: There are a lot of mosquitoes in this room.
-      - script: মশার জন্য ঘুমাতে পারিনি।
+      - script: মশার জন্য <ঘুমাতে|ঘুমোতে> পারিনি।
         english: I couldn’t sleep because of the mosquitoes.
   - id: hati
     script: হাতি

@@ -50,13 +50,14 @@ words:
     romanization: douṛano
     english: to run
     partOfSpeech: verb
+    regionalVariant: { region: westBengal, script: দৌড়োনো, romanization: douṛono }
     usageNote: 'The short form *douṛe* pairs with verbs of motion: *douṛe jawa* is to go at a run.'
     culturalNote: People use it for errands as much as for exercise. *douṛadouṛi* is all the running around that a wedding or a piece of paperwork demands.
     examples:
       - id: set_the_scene_dourano_1
-        script: বাচ্চারা ছাদে দৌড়াচ্ছিল।
+        script: বাচ্চারা ছাদে <দৌড়াচ্ছিল|দৌড়োচ্ছিল>।
         english: The children were running on the roof.
-      - script: বাস ধরতে দৌড়াতে হলো।
+      - script: বাস ধরতে <দৌড়াতে|দৌড়োতে> হলো।
         english: I had to run to catch the bus.
   - id: obak
     script: অবাক
@@ -95,9 +96,9 @@ exercises:
     distractors:
       - script: বাচ্চারা ছাদে খেলছিল।
         english: The children were playing on the roof.
-      - script: বাচ্চারা রাস্তায় দৌড়াচ্ছে।
+      - script: বাচ্চারা রাস্তায় <দৌড়াচ্ছে|দৌড়োচ্ছে>।
         english: The children are running in the street.
-      - script: বাচ্চারা ঘরে ঘুমাচ্ছিল।
+      - script: বাচ্চারা ঘরে <ঘুমাচ্ছিল|ঘুমোচ্ছিল>।
         english: The children were sleeping in the room.
   - type: fillBlank
     sentence: set_the_scene_jokhon_1

@@ -143,7 +143,7 @@ exercises:
     setting: Mita needs help getting Tuli to sleep
     turns:
       - speaker: mita
-        script: তুলি@name ঘুমাচ্ছে না। তুমি একটা গল্প বলো না!
+        script: তুলি@name <ঘুমাচ্ছে|ঘুমোচ্ছে> না। তুমি একটা গল্প বলো না!
         english: Tuli won’t sleep. Go on, you tell her a story!
       - intent: Begin with a foolish tiger who lived in a forest
         word: bon_forest

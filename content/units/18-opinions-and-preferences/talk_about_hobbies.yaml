@@ -96,7 +96,7 @@ exercises:
         english: The boys are watching cricket indoors.
       - script: মেয়েরা মাঠে ক্রিকেট খেলছে।
         english: The girls are playing cricket in the field.
-      - script: ছেলেরা মাঠে দৌড়াচ্ছে।
+      - script: ছেলেরা মাঠে <দৌড়াচ্ছে|দৌড়োচ্ছে>।
         english: The boys are running in the field.
   - type: fillBlank
     sentence: talk_about_hobbies_bhalobasha_1

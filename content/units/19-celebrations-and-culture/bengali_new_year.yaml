@@ -129,7 +129,7 @@ exercises:
     setting: Rina arrives early, dressed in red and white
     turns:
       - speaker: rina
-        script: শুভ নববর্ষ, স্যাম! এখনো ঘুমাচ্ছ?
+        script: শুভ নববর্ষ, স্যাম! এখনো <ঘুমাচ্ছ|ঘুমোচ্ছ>?
         english: Happy New Year, Sam! Are you still asleep?
       - intent: Wish her a happy New Year too
         word: shubho

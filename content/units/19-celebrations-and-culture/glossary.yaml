@@ -1,6 +1,5 @@
 forms:
   - { word: kata, script: কাটুক, romanization: kaṭuk, english: may it pass (of time), grammar: third_person_wishes }
-  - { word: kata, script: কাটল, romanization: kaṭlo, english: 'passed (of time), cut', grammar: simple_past }
 entries:
   - { script: প্রাণ, romanization: pran, english: 'life, soul', partOfSpeech: noun }
   - { script: ভরা, romanization: bhôra, english: full }

@@ -106,7 +106,7 @@ words:
     examples:
       - script: ওই দেখো@dêkho, একটা হরিণ!
         english: Look over there, a deer! (familiar)
-      - script: হরিণ খুব জোরে দৌড়ায়।
+      - script: হরিণ খুব জোরে <দৌড়ায়|দৌড়োয়>।
         english: Deer run very fast.
   - id: banor
     script: বানর

@@ -159,7 +159,7 @@ exercises:
           - script: বাহ! কয়েকদিন একটু জোরে গাও না, সবাই শুনতে পাবে।
             english: Wow! Do sing a bit louder for a few days, and everyone will hear. (familiar)
       - speaker: mita
-        script: মাও তাই বলছেন। যাই হোক, তুমি শুনতে আসবে তো? না এলে কিন্তু খুব রাগ করব!
+        script: মাও তাই@sheta বলছেন। যাই হোক, তুমি শুনতে আসবে তো? না এলে কিন্তু খুব রাগ করব!
         english: Mom says the same. Anyway, you will come and listen, won’t you? I’ll be very cross if you don’t!
       - intent: Promise to come and ask her to keep you a seat
         word: nishchoyi

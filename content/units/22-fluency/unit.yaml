@@ -82,7 +82,7 @@ words:
     examples:
       - script: গ্রামে গেলে মনে শান্তি পাই।
         english: I find peace of mind when I go to the village.
-      - script: আমাকে একটু শান্তিতে ঘুমাতে দাও।
+      - script: আমাকে একটু শান্তিতে <ঘুমাতে|ঘুমোতে> দাও।
         english: Let me sleep in peace for a bit. (familiar)
   - id: shadhinota
     script: স্বাধীনতা
