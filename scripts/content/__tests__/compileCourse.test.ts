@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 
 import { PackSchema } from '../../../src/domain/pack';
-import { compileFixture, compileSentence, createWord, FIRST_LESSON_FILE } from './fixtureCourse';
+import {
+  compileFixture,
+  compileSentence,
+  createWord,
+  FIRST_LESSON_FILE,
+  GLOSSARY_FILE,
+} from './fixtureCourse';
 
 describe('compileCourse', () => {
   it('finds no fault in the fixture but its size', () => {
@@ -84,6 +90,28 @@ describe('validation', () => {
     'No exercise of the lesson tests this word',
   ])('reports "%s"', expectedCause => {
     expect(compileFixture().errors.map(error => error.cause)).toContain(expectedCause);
+  });
+
+  describe.each([
+    ['asterisks', 'Say *cha*', 'Must not contain asterisks'],
+    ['Bengali script', 'Say চা', 'Must not contain Bengali script'],
+  ])('of plain English with %s', (_description, text, expectedCause) => {
+    const line = { speaker: 'rina', ...teaExample };
+    const reply = { intent: text, word: 'cha', distractors: [teaExample], ...teaExample };
+    const dialogue = { type: 'dialogue', setting: 'At home', turns: [line, line, line] };
+    const form = { word: 'cha', script: 'চায়ের', romanization: 'chayer', english: text };
+
+    it.each([
+      ['goal', { lesson: { goal: text } }],
+      ['tip title', { lesson: { tip: { title: text, text: 'A tip.' } } }],
+      ['setting', { lesson: { exercises: [{ ...dialogue, setting: text }] } }],
+      ['intent', { lesson: { exercises: [{ ...dialogue, turns: [line, reply, line] }] } }],
+      ['translation', { lesson: { sentences: [{ ...teaExample, english: text }] } }],
+      ['word gloss', { words: [createWord('am/আম/am', text, { examples: [] })] }],
+      ['form gloss', { files: { [GLOSSARY_FILE]: { forms: [form] } } }],
+    ])('rejects the %s', (_field, options) => {
+      expect(compileFixture(options).causes).toContainEqual(expect.stringContaining(expectedCause));
+    });
   });
 
   it('rejects an unused shared sentence', () => {

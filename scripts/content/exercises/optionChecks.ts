@@ -1,4 +1,5 @@
 import { REGIONS } from '../../../src/domain/pack';
+import { describeInflection } from '../lexicon/describeInflection';
 import { getHeadword, type Syllabus } from '../lexicon/Syllabus';
 import { getOtherRegion } from '../regions';
 import type { CompiledToken, Sentence, SentenceText } from '../sentences/SentenceCompiler';
@@ -57,10 +58,10 @@ export function checkWordOptions(words: WordSource[], context: ExerciseContext):
 export function findTokenConflict(first: CompiledToken, second: CompiledToken, syllabus: Syllabus) {
   if (first.script === second.script) return 'are the same token';
   if (first.romanization === second.romanization) return 'are homophones';
-  const { wordId = '', inflection, english } = first.record;
+  const { wordId = '', english } = first.record;
   const areSynonyms =
     syllabus.listSynonymIds(wordId).includes(second.record.wordId ?? '') &&
-    inflection === second.record.inflection &&
+    describeInflection(first.readings) === describeInflection(second.readings) &&
     english === second.record.english;
   return areSynonyms ? 'are synonyms' : undefined;
 }

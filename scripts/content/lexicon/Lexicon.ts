@@ -13,6 +13,9 @@ export interface Reading extends BengaliString {
   region?: Region;
   english?: string;
   inflection?: string;
+  pronoun?: string;
+  /** Describes the clitic -ই or -ও, which follows any inflection. */
+  clitic?: string;
   grammarIds: string[];
 }
 
@@ -48,7 +51,9 @@ export function deriveReadings(
     origin,
     script: prefix.script + form.script,
     romanization: prefix.romanization + form.romanization,
-    inflection: base.inflection ? `${base.inflection}, ${form.inflection}` : form.inflection,
+    ...(origin === 'clitic'
+      ? { clitic: form.inflection }
+      : { inflection: form.inflection, pronoun: form.pronoun }),
     grammarIds: [...base.grammarIds, ...form.grammarIds],
   }));
 }

@@ -1,5 +1,6 @@
 import type { CompileContext } from '../context';
 import type { WordSource } from '../source/types';
+import { describeInflection } from './describeInflection';
 import {
   findEarliestReading,
   getGradableIndex,
@@ -24,7 +25,7 @@ function describeGroup(group: ReadingGroup, { lexicon, syllabus }: CompileContex
     `${reading.script} ${reading.romanization}`,
     suggestHint(reading, lexicon.findReadings(reading.script)),
     reading.english ?? word?.english,
-    reading.inflection,
+    describeInflection([reading]),
     isRegional && reading.region && `${reading.region} only`,
     reading.grammarIds.length > 0 && `needs ${reading.grammarIds.join(', ')}`,
     gradableIndex === Infinity ? 'never graded' : `from ${syllabus.describeLesson(gradableIndex)}`,

@@ -13,6 +13,7 @@ import type { InflectedForm } from './types';
 interface Description {
   grammarId: string;
   label: string;
+  pronoun?: string;
 }
 
 const CATEGORY_DESCRIPTIONS: Record<FiniteCategory | NonFiniteCategory, Description> = {
@@ -32,11 +33,12 @@ const CATEGORY_DESCRIPTIONS: Record<FiniteCategory | NonFiniteCategory, Descript
   conditional: { grammarId: 'conditional', label: '“if” form' },
 };
 
+/** A label lists pronouns in this order, so the likelier subject of a shared form comes first. */
 const PRONOUNS: { pronoun: string; slot: PersonSlot; grammarIds: string[] }[] = [
   { pronoun: 'ami', slot: 'ami', grammarIds: [] },
   { pronoun: 'apni', slot: 'apni', grammarIds: [] },
+  { pronoun: 'he/she', slot: 'she', grammarIds: ['third_person'] },
   { pronoun: 'tumi', slot: 'tumi', grammarIds: ['tumi'] },
-  { pronoun: 'she', slot: 'she', grammarIds: ['third_person'] },
   { pronoun: 'tini', slot: 'apni', grammarIds: ['third_person'] },
   { pronoun: 'tui', slot: 'tui', grammarIds: ['tui'] },
 ];
@@ -45,14 +47,15 @@ function describeCell(category: FiniteCategory, pronoun: string): Description | 
   const { grammarId, label } = CATEGORY_DESCRIPTIONS[category];
   const isRequest = category === 'request' || category === 'futureRequest';
   if (isRequest && pronoun === 'tini') return undefined;
-  if (isRequest && pronoun === 'she') {
+  if (isRequest && pronoun === 'he/she') {
     return { grammarId: 'third_person_wishes', label: '“let them” form' };
   }
-  const isPoliteRequest = category === 'request' && pronoun === 'apni';
-  return {
-    grammarId: isPoliteRequest ? 'polite_request' : grammarId,
-    label: `${label}, with ${pronoun}`,
-  };
+  if (isRequest && pronoun === 'apni') {
+    // Its request for later is spelled like the future, so the label needs no "for later".
+    const politeGrammarId = category === 'request' ? 'polite_request' : grammarId;
+    return { grammarId: politeGrammarId, label: CATEGORY_DESCRIPTIONS.request.label, pronoun };
+  }
+  return { grammarId, label, pronoun };
 }
 
 /** Returns one entry for each reading of each form. */
@@ -65,6 +68,7 @@ export function listParadigmForms({ finite, nonFinite }: Paradigm): InflectedFor
         ...form,
         grammarIds: [description.grammarId, ...grammarIds],
         inflection: description.label,
+        pronoun: description.pronoun,
       }));
     }),
   );

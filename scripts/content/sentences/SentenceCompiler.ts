@@ -2,11 +2,10 @@ import type { BengaliString, Region, Token } from '../../../src/domain/pack';
 import type { ReportError, SourceLocation } from '../errors';
 import { hashValue } from '../hash';
 import type { Lexicon } from '../lexicon/Lexicon';
-import { findDisplayReading, type ReadingGroup } from '../lexicon/selectReadings';
 import { type ByRegion, mapRegions, requireRegions, selectRegionText } from '../regions';
 import type { SentenceReference, SentenceSource } from '../source/schemas';
 import type { Located } from '../source/types';
-import { BENGALI_SCRIPT } from '../validation/romanization';
+import { createTokenRecord } from './createTokenRecord';
 import { type ResolvedToken, resolveTokens } from './resolveTokens';
 
 export interface CompiledToken extends ResolvedToken {
@@ -21,24 +20,6 @@ export interface SentenceText extends BengaliString {
 
 export interface Sentence extends ByRegion<SentenceText> {
   id: string;
-}
-
-/** A spelling such as করেন has several inflections, and the token names them all. */
-function describeInflection(readings: ReadingGroup): string | undefined {
-  const inflections = new Set(readings.flatMap(reading => reading.inflection ?? []));
-  return [...inflections].join('; or ') || undefined;
-}
-
-function createTokenRecord({ script, romanization, readings }: ResolvedToken, file: string): Token {
-  const { wordId, english } = findDisplayReading(readings, file);
-  const fields = {
-    script,
-    romanization,
-    wordId,
-    english,
-    inflection: describeInflection(readings),
-  };
-  return { id: hashValue(fields), ...fields };
 }
 
 /** Resolves sentences against the lexicon, and sentence ids against their definitions. */
@@ -81,13 +62,13 @@ export class SentenceCompiler {
     const tokens = resolveTokens(selectRegionText(markup, region), region, this.lexicon, cause =>
       this.reportError(location, cause),
     );
-    return tokens?.map(token => ({ ...token, record: createTokenRecord(token, location.file) }));
+    return tokens?.map(token => ({
+      ...token,
+      record: createTokenRecord(token, tokens, location.file),
+    }));
   }
 
   private createSentence(source: SentenceSource, location: SourceLocation): Sentence | undefined {
-    if (BENGALI_SCRIPT.test(source.english)) {
-      this.reportError(location, 'english contains Bengali script');
-    }
     const texts = requireRegions(region => this.createText(source, region, location));
     if (!texts) return undefined;
     const content = mapRegions(region => {

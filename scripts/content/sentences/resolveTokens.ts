@@ -1,4 +1,5 @@
 import type { Region } from '../../../src/domain/pack';
+import { describeInflection } from '../lexicon/describeInflection';
 import { isUsedInRegion, type Lexicon, type Reading } from '../lexicon/Lexicon';
 import {
   filterByHint,
@@ -19,6 +20,8 @@ export interface ResolvedToken extends WrittenToken {
   romanization: string;
   /** For a token of a phrase, the readings of the whole phrase. */
   readings: ReadingGroup;
+  /** False before the last token of a phrase, which is the only one that inflects. */
+  isWordFinal: boolean;
 }
 
 const TOKEN_PATTERN = /^(.*?)(?:@([^।?!,]+))?([।?!,]*)$/;
@@ -53,8 +56,9 @@ function findGroups(tokens: WrittenToken[], region: Region, lexicon: Lexicon): R
 }
 
 function resolveToken(token: WrittenToken, readings: ReadingGroup, index: number): ResolvedToken {
-  const romanization = readings[0].romanization.split(' ')[index] ?? '';
-  return { ...token, readings, romanization: romanization.replace(/[.?!,]+$/, '') };
+  const romanizations = readings[0].romanization.split(' ');
+  const romanization = (romanizations[index] ?? '').replace(/[.?!,]+$/, '');
+  return { ...token, readings, romanization, isWordFinal: index === romanizations.length - 1 };
 }
 
 /** Resolves one half of a two-token word whose halves are separated: অপেক্ষা কেন করছেন. */
@@ -86,7 +90,9 @@ function resolveSplitPhrase(
 function listHints(groups: ReadingGroup[], readings: Reading[]): string {
   return groups
     .map(([reading]) => {
-      const details = [reading.romanization, reading.english, reading.inflection].filter(Boolean);
+      const details = [reading.romanization, reading.english, describeInflection([reading])].filter(
+        Boolean,
+      );
       return `${suggestHint(reading, readings)} (${details.join('; ')})`;
     })
     .join(', ');

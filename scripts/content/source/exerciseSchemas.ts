@@ -2,10 +2,10 @@ import * as v from 'valibot';
 
 import {
   IdSchema,
+  PlainEnglishSchema,
   RegionalStringSchema,
   sentenceEntries,
   SentenceReferenceSchema,
-  StringSchema,
 } from './schemas';
 
 function createListSchema<Item extends v.GenericSchema>(item: Item, min: number, max: number) {
@@ -73,7 +73,7 @@ export type SentenceBuildingSource = v.InferOutput<typeof SentenceBuildingSchema
 
 const replyEntries = {
   speaker: v.optional(v.literal('learner')),
-  intent: StringSchema,
+  intent: PlainEnglishSchema,
   word: IdSchema,
   distractors: createListSchema(SentenceReferenceSchema, 1, 2),
 };
@@ -90,7 +90,7 @@ export type TurnSource = v.InferOutput<typeof TurnSchema>;
 
 const DialogueSchema = v.strictObject({
   type: v.literal('dialogue'),
-  setting: StringSchema,
+  setting: PlainEnglishSchema,
   turns: createListSchema(TurnSchema, 3, 6),
 });
 export type DialogueSource = v.InferOutput<typeof DialogueSchema>;

@@ -7,16 +7,24 @@ import {
   RegionSchema,
 } from '../../../src/domain/pack';
 import { hasValidRegionMarkup } from '../regions';
+import { BENGALI_SCRIPT } from '../validation/romanization';
 
 export const IdSchema = v.pipe(
   v.string(),
   v.regex(/^[a-z0-9_]+$/, issue => `Id ${issue.received} must match [a-z0-9_]+`),
 );
 export const StringSchema = v.pipe(v.string(), v.regex(/\S/, 'Must not be empty'));
-export const RegionalStringSchema = v.pipe(
+/** English that the app shows as written, without the markup of notes. */
+export const PlainEnglishSchema = v.pipe(
   StringSchema,
-  v.check(hasValidRegionMarkup, 'Region markup must have the form <Bangladesh|West Bengal>'),
+  v.check(text => !BENGALI_SCRIPT.test(text), 'Must not contain Bengali script'),
+  v.excludes('*', 'Must not contain asterisks, because it is shown as plain text'),
 );
+const regionMarkupCheck = v.check(
+  hasValidRegionMarkup,
+  'Region markup must have the form <Bangladesh|West Bengal>',
+);
+export const RegionalStringSchema = v.pipe(StringSchema, regionMarkupCheck);
 const PositiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 const PartOfSpeechSchema = v.picklist(PARTS_OF_SPEECH);
 
@@ -26,7 +34,7 @@ export const EntryListSchema = v.array(v.unknown());
 const textEntries = { script: StringSchema, romanization: StringSchema };
 const formEntries = {
   ...textEntries,
-  english: v.optional(StringSchema),
+  english: v.optional(PlainEnglishSchema),
   grammar: v.optional(v.union([IdSchema, v.array(IdSchema)])),
   region: v.optional(RegionSchema),
 };
@@ -35,7 +43,7 @@ export const FormSchema = v.strictObject(formEntries);
 export const GlossaryFormSchema = v.strictObject({ ...formEntries, word: IdSchema });
 export const GlossaryEntrySchema = v.strictObject({
   ...textEntries,
-  english: StringSchema,
+  english: PlainEnglishSchema,
   partOfSpeech: v.optional(PartOfSpeechSchema),
   region: v.optional(RegionSchema),
   forms: v.optional(v.array(FormSchema)),
@@ -48,7 +56,7 @@ export const GlossarySchema = v.strictObject({
 export const sentenceEntries = {
   id: v.optional(IdSchema),
   script: RegionalStringSchema,
-  english: RegionalStringSchema,
+  english: v.pipe(PlainEnglishSchema, regionMarkupCheck),
 };
 export const SentenceSchema = v.strictObject(sentenceEntries);
 export type SentenceSource = v.InferOutput<typeof SentenceSchema>;
@@ -62,7 +70,7 @@ export type SentenceReference = v.InferOutput<typeof SentenceReferenceSchema>;
 export const WordSchema = v.strictObject({
   id: IdSchema,
   ...textEntries,
-  english: StringSchema,
+  english: PlainEnglishSchema,
   partOfSpeech: PartOfSpeechSchema,
   regionalVariant: v.optional(v.strictObject({ ...textEntries, region: RegionSchema })),
   synonyms: v.optional(v.array(IdSchema)),
@@ -75,10 +83,10 @@ export const WordSchema = v.strictObject({
 
 export const LessonSchema = v.strictObject({
   id: IdSchema,
-  title: StringSchema,
-  goal: StringSchema,
+  title: PlainEnglishSchema,
+  goal: PlainEnglishSchema,
   grammar: v.optional(v.array(IdSchema)),
-  tip: v.strictObject({ title: StringSchema, text: StringSchema }),
+  tip: v.strictObject({ title: PlainEnglishSchema, text: StringSchema }),
   words: EntryListSchema,
   sentences: v.optional(EntryListSchema),
   exercises: EntryListSchema,
@@ -86,10 +94,10 @@ export const LessonSchema = v.strictObject({
 
 export const UnitSchema = v.strictObject({
   id: PositiveIntegerSchema,
-  title: StringSchema,
-  shortTitle: StringSchema,
+  title: PlainEnglishSchema,
+  shortTitle: PlainEnglishSchema,
   bengaliTitle: v.strictObject(textEntries),
-  description: StringSchema,
+  description: PlainEnglishSchema,
   icon: StringSchema,
   isFree: v.boolean(),
   lessons: v.array(IdSchema),
@@ -108,10 +116,10 @@ export const CastMemberSchema = v.strictObject({
   voice: v.picklist(['male', 'female']),
   description: v.optional(StringSchema),
 });
-export const GrammarPointSchema = v.strictObject({ id: IdSchema, title: StringSchema });
+export const GrammarPointSchema = v.strictObject({ id: IdSchema, title: PlainEnglishSchema });
 export const NameSchema = v.strictObject({
   ...textEntries,
-  english: StringSchema,
+  english: PlainEnglishSchema,
   forms: v.optional(v.array(FormSchema)),
 });
 
@@ -123,7 +131,7 @@ export const HomographSchema = v.strictObject({
 export const PhraseCategorySchema = v.strictObject({
   id: IdSchema,
   order: PositiveIntegerSchema,
-  title: StringSchema,
+  title: PlainEnglishSchema,
   icon: StringSchema,
   phrases: EntryListSchema,
 });
@@ -136,7 +144,7 @@ export const PhraseSchema = v.strictObject({
 const AddressSchema = v.strictObject({ ...textEntries, pronoun: v.picklist(['apni', 'tumi']) });
 export const FamilyTermSchema = v.strictObject({
   id: IdSchema,
-  relation: StringSchema,
+  relation: PlainEnglishSchema,
   group: v.picklist(FAMILY_GROUPS),
   hindu: AddressSchema,
   muslim: AddressSchema,

@@ -42,7 +42,7 @@ export function checkTexts({ source, reportError }: CompileContext): void {
     }
   }
   for (const { tip, location } of source.lessons) {
-    checkNotes({ 'tip.title': tip.title, 'tip.text': tip.text }, location);
+    checkNotes({ 'tip.text': tip.text }, location);
   }
   const phrases = source.phraseCategories.flatMap(category => category.phrases);
   for (const { value, location } of [...phrases, ...source.familyTerms]) {

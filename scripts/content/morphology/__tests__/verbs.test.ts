@@ -92,7 +92,9 @@ describe('conjugateVerb', () => {
   });
 
   test('labels a form with its tense and pronoun', () => {
-    expect(listReadings('করা kôra', 'করব')[0]?.inflection).toBe('future, with ami');
+    expect(listReadings('করা kôra', 'করব')).toMatchObject([
+      { inflection: 'future', pronoun: 'ami' },
+    ]);
   });
 
   test('returns every variant of an irregular cell', () => {

@@ -142,7 +142,7 @@ export const samplePack: Pack = {
     { id: 'jôl', script: 'জল', romanization: 'jôl' },
     { id: 'cha', script: 'চা', romanization: 'cha' },
     { id: 'debo', script: 'দেব', romanization: 'debo' },
-    { id: 'deben', script: 'দেবেন', romanization: 'deben', inflection: 'future, with apni' },
+    { id: 'deben', script: 'দেবেন', romanization: 'deben', inflection: 'future with apni' },
   ],
   exercises,
   verbTables: [
