@@ -13,6 +13,7 @@ export function createWriteQueue(
   const pendingWrites = new Map<string, StorageWrite>();
   let isFlushing = false;
   let hasFailed = false;
+  let canRetry = true;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function writePending() {
@@ -41,7 +42,7 @@ export function createWriteQueue(
       () => setFailed(false),
       () => {
         isFlushing = false;
-        retryTimer = setTimeout(flush, WRITE_RETRY_DELAY_MS);
+        if (canRetry) retryTimer = setTimeout(flush, WRITE_RETRY_DELAY_MS);
         setFailed(true);
       },
     );
@@ -53,6 +54,10 @@ export function createWriteQueue(
       pendingWrites.set(write.key, write);
       flush();
     },
-    cancelRetry: () => clearTimeout(retryTimer),
+    /** A write in progress may finish, but no failed write is attempted again. */
+    stopRetries() {
+      canRetry = false;
+      clearTimeout(retryTimer);
+    },
   };
 }

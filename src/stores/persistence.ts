@@ -26,6 +26,6 @@ export function startPersistence(
 
   return () => {
     unsubscribe();
-    queue.cancelRetry();
+    queue.stopRetries();
   };
 }
