@@ -46,11 +46,11 @@ export function submitResult(questionIndex: number, result: QuestionResult): App
     if (session?.phase !== 'questions' || session.questionIndex !== questionIndex) return;
     if (session.results.length > questionIndex) return;
 
-    dispatch(recordInteraction());
     dispatch(updateSession({ results: [...session.results, result] }));
-    if (session.source.kind === 'review' && result.outcome !== 'skipped') {
-      dispatch(saveReviewAnswer(result));
-    }
+    // A clip can fail in the background, where recordInteraction would resume the paused timer.
+    if (result.outcome === 'skipped') return;
+    dispatch(recordInteraction());
+    if (session.source.kind === 'review') dispatch(saveReviewAnswer(result));
   };
 }
 
