@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { createCourse } from '../content/course';
 import { toDateKey } from '../domain/dates';
@@ -19,6 +19,8 @@ export const selectSession = (state: RootState) => state.session;
 export const selectNow = createSelector(
   [(state: RootState) => state.runtime.now],
   now => new Date(now),
+  // The default cache would keep an entry for every timestamp.
+  { memoize: lruMemoize },
 );
 export const selectToday = createSelector([selectNow], toDateKey);
 
