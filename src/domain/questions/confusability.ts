@@ -30,6 +30,7 @@ function listComparisonKeys(word: Word): string[] {
 export function areWordsConfusable(first: Word, second: Word): boolean {
   const firstKeys = listComparisonKeys(first);
   return (
+    first.english === second.english ||
     first.synonymIds.includes(second.id) ||
     listComparisonKeys(second).some(key => firstKeys.includes(key))
   );
