@@ -20,6 +20,8 @@ describe('compileCourse', () => {
 
   it.each([
     ['CRLF', (text: string) => text.replaceAll('\n', '\r\n')],
+    ['CR', (text: string) => text.replaceAll('\n', '\r')],
+    ['no-break spaces', (text: string) => text.replaceAll(' ', '\u00A0')],
     ['a BOM', (text: string) => `\uFEFF${text}`],
     ['precomposed ড়', (text: string) => text.replaceAll('\u09A1\u09BC', '\u09DC')],
   ])('builds the same pack from files with %s', (_description, transformText) => {

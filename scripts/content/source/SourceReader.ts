@@ -52,10 +52,12 @@ export class SourceReader {
   /** Returns undefined for an absent or empty file. */
   readYaml(file: string): unknown {
     if (!this.hasFile(file)) return undefined;
-    // NFC gives য়, ড় and ঢ় one encoding.
+    // NFC gives য়, ড় and ঢ় one encoding. Pasted text often has U+00A0 in place of a space.
     const text = fs
       .readFileSync(path.join(this.contentDirectory, file), 'utf8')
-      .replace(/^\uFEFF|\r(?=\n)/g, '')
+      .replace(/^\uFEFF/, '')
+      .replace(/\r\n?/g, '\n')
+      .replaceAll('\u00A0', ' ')
       .normalize('NFC');
     const lineCounter = new LineCounter();
     const document = parseDocument(text, { lineCounter, prettyErrors: false, logLevel: 'error' });
