@@ -111,7 +111,7 @@ const useStyles = createStyles(palette => ({
   },
   number: { letterSpacing: 0 },
   cornerMarker: { position: 'absolute', top: 3, right: 5 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   inlineText: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   centeredText: { alignItems: 'stretch' },
   script: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Utterance } from '../../domain/questions/types';
 import { GAP } from '../../theme';
@@ -8,6 +8,9 @@ import { BengaliText } from '../ui/BengaliText';
 import { FlatPressable } from '../ui/FlatPressable';
 import { NoteText } from '../ui/NoteText';
 import { Romanization } from '../ui/Romanization';
+
+/** With less room than this for the text, the accessory wraps below it. */
+const MIN_TEXT_WIDTH = 120;
 
 interface WordRowProps {
   word: Utterance;
@@ -18,9 +21,10 @@ interface WordRowProps {
 }
 
 export function WordRow({ word, caption, accessory, onPress }: WordRowProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <View style={styles.headword}>
           <BengaliText style={styles.script}>{word.script}</BengaliText>
           <Romanization isRevealed={onPress ? false : undefined}>{word.romanization}</Romanization>
@@ -56,7 +60,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     paddingVertical: 9,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1 },
   headword: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   script: { flexShrink: 1 },
 });
