@@ -22,3 +22,5 @@
 - { script: খেলে, romanizations: [khêle, khele] } # plays; you ate, if one eats, or having played
 - { script: খেলেন, romanizations: [khêlen, khelen] } # you play; you ate
 - { script: বেড়াল, romanizations: [beṛal, beṛalo] } # cat; wandered
+- { script: আসলে, romanizations: [ashole, ashle] } # actually; you came, or if one comes
+- { script: আসল, romanizations: [ashol, ashlo] } # real; came

@@ -1,5 +1,5 @@
 # Verb forms that the regular rules do not produce. A form is its script, a space and its
-# romanization. In a [list] of variants, conjugation tables show the first.
+# romanization. In a [list] of variants, conjugation tables lead with the first and add the second.
 # Persons are ami, tumi, apni, she and tui. tini always takes the apni form.
 
 # An entry gives only what is irregular:
@@ -54,7 +54,7 @@ irregular:
       continuous: [গাইছ gaichh, গাচ্ছ gacchh]
       simplePast: গাই gai
       habitualPast: গাই gai
-      future: গাই gai
+      future: [গাই gai, গা ga]
 
   - verb: বেড়ানো beṛano
     participle: বেড়িয়ে beṛiye

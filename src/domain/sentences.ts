@@ -39,6 +39,7 @@ export function conjugateWord(word: Word, table: VerbTable): VerbTable['tenses']
     rows: rows.map(row => ({
       person: row.person,
       affirmative: buildForm(row.affirmative),
+      alternative: row.alternative && buildForm(row.alternative),
       negative: buildForm(row.negative),
     })),
   }));

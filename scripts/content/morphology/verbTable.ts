@@ -14,8 +14,12 @@ type Negation = Partial<Pick<DefectiveVerb, 'isNegative' | 'presentNegative'>>;
 
 const REQUEST_PERSONS: readonly Person[] = ['tumi', 'apni'];
 
+function listVariants(paradigm: Paradigm, category: FiniteCategory, person: Person) {
+  return paradigm.finite[category]?.[person === 'tini' ? 'apni' : person] ?? [];
+}
+
 function getCell(paradigm: Paradigm, category: FiniteCategory, person: Person) {
-  return paradigm.finite[category]?.[person === 'tini' ? 'apni' : person]?.[0];
+  return listVariants(paradigm, category, person)[0];
 }
 
 function appendNegativeParticle(form: BengaliString | undefined): BengaliString | undefined {
@@ -37,9 +41,9 @@ export function buildTableTenses(paradigm: Paradigm, negation: Negation = {}): V
   return TENSES.map(tense => ({
     tense,
     rows: (tense === 'request' ? REQUEST_PERSONS : PERSONS).flatMap(person => {
-      const affirmative = getCell(paradigm, tense, person);
+      const [affirmative, alternative] = listVariants(paradigm, tense, person);
       const negative = buildNegative(paradigm, tense, person, negation);
-      return affirmative && negative ? [{ person, affirmative, negative }] : [];
+      return affirmative && negative ? [{ person, affirmative, alternative, negative }] : [];
     }),
   })).filter(({ rows }) => rows.length > 0);
 }

@@ -26,11 +26,11 @@ function renderVerbTable({ id, tenses }: VerbTable): Html {
   const rows = tenses.flatMap(({ tense, rows: tenseRows }) => {
     const tenseName = tense.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
     return tenseRows.map(
-      ({ person, affirmative, negative }) =>
+      ({ person, affirmative, alternative, negative }) =>
         html`<tr>
           <td>${tenseName}</td>
           <td><i>${person}</i></td>
-          <td>${renderText(affirmative)}</td>
+          <td>${renderText(affirmative)} ${alternative ? renderText(alternative) : ''}</td>
           <td>${renderText(negative)}</td>
         </tr>`,
     );

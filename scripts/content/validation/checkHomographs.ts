@@ -19,6 +19,7 @@ export function checkHomographs(pack: Pack, { source, reportError }: CompileCont
   for (const table of pack.verbTables) {
     for (const row of table.tenses.flatMap(tense => tense.rows)) {
       addText(row.affirmative, `verb table ${table.id}`);
+      if (row.alternative) addText(row.alternative, `verb table ${table.id}`);
       addText(row.negative, `verb table ${table.id}`);
     }
   }

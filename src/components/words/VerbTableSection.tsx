@@ -14,12 +14,26 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 
 const POLARITIES = ['affirmative', 'negative'] as const;
 
+function FormText({ form }: { form: BengaliString }) {
+  return (
+    <>
+      {' '}
+      <BengaliText>{form.script}</BengaliText>
+      <AppText variant="romanization" color="accentForeground">
+        {form.romanization}
+      </AppText>
+    </>
+  );
+}
+
 function VerbRow({
   pronoun,
   form,
+  alternative,
 }: {
   pronoun: BengaliString & { english: string };
   form: BengaliString;
+  alternative?: BengaliString;
 }) {
   return (
     <View accessible style={styles.row}>
@@ -30,10 +44,15 @@ function VerbRow({
         </AppText>
       </View>
       <View style={styles.form}>
-        <BengaliText>{form.script}</BengaliText>
-        <AppText variant="romanization" color="accentForeground">
-          {form.romanization}
-        </AppText>
+        <FormText form={form} />
+        {alternative && (
+          <>
+            <AppText variant="caption" color="foregroundSecondary">
+              {t('verbs.alternative')}
+            </AppText>
+            <FormText form={alternative} />
+          </>
+        )}{' '}
       </View>
     </View>
   );
@@ -70,6 +89,7 @@ export function VerbTableSection({ word, table }: { word: Word; table: VerbTable
             key={row.person}
             pronoun={t(`verbs.persons.${row.person}`, { returnObjects: true })}
             form={row[polarity]}
+            alternative={polarity === 'affirmative' ? row.alternative : undefined}
           />
         ))}
       </DividedCard>

@@ -61,7 +61,13 @@ export const VerbTableSchema = v.object({
     v.object({
       tense: v.picklist(TENSES),
       rows: v.array(
-        v.object({ person: v.picklist(PERSONS), affirmative: TextSchema, negative: TextSchema }),
+        v.object({
+          person: v.picklist(PERSONS),
+          affirmative: TextSchema,
+          /** A second affirmative form in common use, such as আসলাম beside এলাম. */
+          alternative: v.optional(TextSchema),
+          negative: TextSchema,
+        }),
       ),
     }),
   ),

@@ -12,8 +12,9 @@ function splitSenses(gloss: string): string[] {
 function getVerbCells(verbTable: VerbTable): BengaliString[] {
   const cellsByScript = new Map<string, BengaliString>();
   for (const { rows } of verbTable.tenses) {
-    for (const { affirmative, negative } of rows) {
+    for (const { affirmative, alternative, negative } of rows) {
       cellsByScript.set(affirmative.script, affirmative).set(negative.script, negative);
+      if (alternative) cellsByScript.set(alternative.script, alternative);
     }
   }
   return [...cellsByScript.values()];

@@ -51,6 +51,7 @@ export const words = {
     tense: 'Tense',
     polarity: 'Positive or negative',
     affirmative: 'Positive',
+    alternative: 'You’ll also hear',
     negative: 'Negative',
     tenses: {
       present: { name: 'Present', hint: 'Habits and facts, like “I do”.' },

@@ -172,3 +172,16 @@ describe('createMorphology', () => {
     expect(() => createMorphology(source)).toThrow('irregular.0.verb');
   });
 });
+
+describe('table alternatives', () => {
+  test('a row carries the second variant of its cell', () => {
+    expect(listRows('আসা asha', 'simplePast')[0]?.alternative).toEqual({
+      script: 'আসলাম',
+      romanization: 'ashlam',
+    });
+  });
+
+  test('a row with one variant has no alternative', () => {
+    expect(listRows('করা kôra', 'simplePast')[0]?.alternative).toBeUndefined();
+  });
+});

@@ -211,6 +211,13 @@ describe('verb table', () => {
     expect(table.getByText(expectedScript)).toBeOnTheScreen();
   });
 
+  test('shows a second form that is in common use', async () => {
+    await renderApp();
+    await openWord(course.getWord('asha'));
+    await selectRadio('Simple past');
+    expect(screen.getByText('আসলাম')).toBeOnTheScreen();
+  });
+
   test('is absent for a noun', async () => {
     await renderApp();
     await openWord(water);
