@@ -213,7 +213,7 @@ describe('verb table', () => {
 
   test('shows a second form that is in common use', async () => {
     await renderApp();
-    await openWord(course.getWord('asha'));
+    await openWord(course.getWord('asha_come'));
     await selectRadio('Simple past');
     expect(screen.getByText('আসলাম')).toBeOnTheScreen();
   });
