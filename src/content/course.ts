@@ -1,4 +1,4 @@
-import type { Letter, Pack, Region } from '../domain/pack';
+import type { Lesson, Letter, Pack, Region } from '../domain/pack';
 import { createFamilyTermSearch, createPhraseSearch, createWordSearch } from '../domain/search';
 import { memoize } from './memoize';
 import { resolveRegion } from './resolveRegion';
@@ -17,16 +17,25 @@ function createLookup<Entry extends { id: string | number }>(
   return { findEntry, getEntry };
 }
 
+function groupLessonsByUnit(lessons: Lesson[]): Map<number, Lesson[]> {
+  const lessonsByUnitId = new Map<number, Lesson[]>();
+  for (const lesson of lessons) {
+    lessonsByUnitId.set(lesson.unitId, [...(lessonsByUnitId.get(lesson.unitId) ?? []), lesson]);
+  }
+  return lessonsByUnitId;
+}
+
 /** The pack as one region's learner sees it. Sections and indexes load on first use. */
 export function createCourse(pack: Pack, region: Region) {
   const { listWords, listExamples, listPhrases, listExercises } = resolveRegion(pack, region);
   const wordLookup = createLookup('word', listWords);
   const getExample = createLookup('example', listExamples).getEntry;
+  const lessonsByUnitId = groupLessonsByUnit(pack.lessons);
 
   return {
     units: pack.units,
     lessons: pack.lessons,
-    listUnitLessons: (unitId: number) => pack.lessons.filter(lesson => lesson.unitId === unitId),
+    listUnitLessons: (unitId: number) => lessonsByUnitId.get(unitId) ?? [],
     listWords,
     listCategoryPhrases: (categoryId: string) =>
       listPhrases().filter(phrase => phrase.categoryId === categoryId),

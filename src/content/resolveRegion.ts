@@ -7,9 +7,9 @@ interface Regional {
 
 /** Puts the fields of `region` on `entry`, and those of the other region in `regionalVariant`. */
 function resolveEntry<Entry extends Regional>(entry: Entry, region: Region): Entry {
-  const { regionalVariant, ...baseFields } = entry;
-  if (regionalVariant?.region !== region) return entry;
+  if (entry.regionalVariant?.region !== region) return entry;
 
+  const { regionalVariant, ...baseFields } = entry;
   const { region: variantRegion, ...variantFields } = regionalVariant;
   const otherRegion = variantRegion === 'bangladesh' ? 'westBengal' : 'bangladesh';
   return {
