@@ -1,4 +1,4 @@
-import { Fragment, useRef } from 'react';
+import { Fragment, useDeferredValue, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -20,6 +20,8 @@ import { TabHeader } from '../ui/ScreenHeader';
 
 /** Below this height, in units of the text size, a pinned streak card would crowd the list. */
 const MIN_PINNED_HEIGHT = 540;
+/** No unit card is shorter, so this gives an upper bound on the cards that fill the window. */
+const MIN_CARD_HEIGHT = 80;
 
 export function LearnScreen() {
   const course = useCourse();
@@ -39,6 +41,12 @@ export function LearnScreen() {
       animated: false,
     });
 
+  // The cards below the window mount after the first frame.
+  const isFirstFrameShown = useDeferredValue(true, false);
+  const units = isFirstFrameShown
+    ? course.units
+    : course.units.slice(0, upNextIndex + Math.ceil(height / MIN_CARD_HEIGHT));
+
   return (
     <Screen>
       <TabHeader title={t('tabs.Learn')} />
@@ -49,7 +57,7 @@ export function LearnScreen() {
       )}
       <ScrollView ref={scrollRef} contentContainerStyle={styles.list}>
         {!isStreakPinned && <StreakCard />}
-        {course.units.map((unit, index) => {
+        {units.map((unit, index) => {
           const lessons = course.listUnitLessons(unit.id);
           return (
             <Fragment key={unit.id}>
