@@ -11,7 +11,7 @@ import { Romanization } from '../ui/Romanization';
 
 export type OptionState = 'neutral' | 'selected' | 'correct' | 'wrong';
 
-interface AnswerOptionProps {
+export interface AnswerOptionProps {
   option: Tile;
   language: ChoiceQuestion['optionLanguage'];
   state: OptionState;

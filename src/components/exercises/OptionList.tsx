@@ -1,7 +1,19 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChoiceQuestion, Tile } from '../../domain/questions/types';
-import { AnswerOption, type OptionState } from './AnswerOption';
+import { AnswerOption, type AnswerOptionProps, type OptionState } from './AnswerOption';
+
+interface NumberedOptionProps extends Omit<AnswerOptionProps, 'number' | 'onPress'> {
+  index: number;
+  onSelect: (index: number) => void;
+}
+
+/** Memoized, so that a tap redraws only the options whose state changes. */
+const NumberedOption = memo(function NumberedOption(props: NumberedOptionProps) {
+  const { index, onSelect, ...optionProps } = props;
+  return <AnswerOption {...optionProps} number={index + 1} onPress={() => onSelect(index)} />;
+});
 
 interface OptionListProps {
   options: Tile[];
@@ -24,15 +36,15 @@ export function OptionList(props: OptionListProps) {
   return (
     <View role="radiogroup" style={styles.list}>
       {options.map((option, index) => (
-        <AnswerOption
+        <NumberedOption
           key={index}
           option={option}
           language={language}
-          number={index + 1}
+          index={index}
           state={getOptionState(index)}
           isChecked={index === selectedIndex}
           isDisabled={isGraded}
-          onPress={() => onSelect(index)}
+          onSelect={onSelect}
         />
       ))}
     </View>
