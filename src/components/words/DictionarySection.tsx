@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Word } from '../../domain/pack';
@@ -65,15 +65,38 @@ const UnitFilter = memo(function UnitFilter(props: {
 
 const renderWord = ({ item }: { item: Word }) => <DictionaryRow word={item} />;
 
+const WordResults = memo(function WordResults(props: {
+  query: string;
+  unitId: number | null;
+  onSelectUnit: (unitId: number | null) => void;
+}) {
+  const { query, unitId, onSelectUnit } = props;
+  const course = useCourse();
+  const matches = query === '' ? course.listWords() : course.getWordSearch()(query);
+  const words = unitId === null ? matches : matches.filter(word => word.unitId === unitId);
+
+  return words.length > 0 ? (
+    <RowList data={words} renderItem={renderWord} scrollResetKey={`${unitId} ${query}`} />
+  ) : (
+    <StatusMessage
+      isCompact
+      icon="search"
+      title={t('words.noMatch')}
+      message={t(unitId === null ? 'words.noMatchHint' : 'words.noMatchInUnit')}
+    >
+      {unitId !== null && (
+        <TextButton label={t('words.searchAllUnits')} onPress={() => onSelectUnit(null)} />
+      )}
+    </StatusMessage>
+  );
+});
+
 export function DictionarySection() {
   const course = useCourse();
   const [query, setQuery] = useState('');
   const [unitId, setUnitId] = useState<number | null>(null);
-
-  const words = useMemo(() => {
-    const matches = query === '' ? course.listWords() : course.getWordSearch()(query);
-    return unitId === null ? matches : matches.filter(word => word.unitId === unitId);
-  }, [course, query, unitId]);
+  // A keystroke shows in the field at once. Its results follow, unless a later one interrupts.
+  const deferredQuery = useDeferredValue(query);
 
   return (
     <>
@@ -88,20 +111,7 @@ export function DictionarySection() {
         />
         <UnitFilter unitId={unitId} onSelect={setUnitId} />
       </View>
-      {words.length > 0 ? (
-        <RowList data={words} renderItem={renderWord} scrollResetKey={`${unitId} ${query}`} />
-      ) : (
-        <StatusMessage
-          isCompact
-          icon="search"
-          title={t('words.noMatch')}
-          message={t(unitId === null ? 'words.noMatchHint' : 'words.noMatchInUnit')}
-        >
-          {unitId !== null && (
-            <TextButton label={t('words.searchAllUnits')} onPress={() => setUnitId(null)} />
-          )}
-        </StatusMessage>
-      )}
+      <WordResults query={deferredQuery} unitId={unitId} onSelectUnit={setUnitId} />
     </>
   );
 }
