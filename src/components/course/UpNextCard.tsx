@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Lesson } from '../../domain/pack';
 import { isUnitAccessible } from '../../domain/unlocking';
@@ -39,13 +39,15 @@ function FeaturedCard({ label, title, actionLabel, actionIcon, onPress }: Featur
       <AppText variant="title" color="onFeature" style={styles.title}>
         {title}
       </AppText>
-      <RaisedButton
-        label={actionLabel}
-        icon={actionIcon}
-        tone="feature"
-        onPress={onPress}
-        style={styles.button}
-      />
+      <View style={styles.buttonRow}>
+        <RaisedButton
+          label={actionLabel}
+          icon={actionIcon}
+          tone="feature"
+          onPress={onPress}
+          style={styles.button}
+        />
+      </View>
     </LinearGradient>
   );
 }
@@ -90,5 +92,6 @@ export function UpNextCard({ lesson, isPremium }: UpNextCardProps) {
 const styles = StyleSheet.create({
   card: { padding: 16, paddingBottom: 14, gap: 2, borderRadius: RADIUS.card, overflow: 'hidden' },
   title: { marginRight: 40 },
-  button: { alignSelf: 'flex-start', minWidth: 150, maxWidth: '100%', marginTop: 8 },
+  buttonRow: { flexDirection: 'row', marginTop: 8 },
+  button: { minWidth: 150, maxWidth: '100%' },
 });

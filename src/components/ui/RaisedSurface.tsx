@@ -47,7 +47,12 @@ export interface RaisedSurfaceProps extends Omit<PressableProps, 'style' | 'chil
   children: ReactNode;
 }
 
-/** A top layer over a solid base. A press moves the top layer down. */
+/**
+ * A top layer over a solid base. A press moves the top layer down.
+ *
+ * To size it to its content, put it in a row. In a column that does not stretch its width, Yoga
+ * grows the top layer to all available height, which a browser does not.
+ */
 export function RaisedSurface({
   tone = 'neutral',
   radius = RADIUS.option,
