@@ -19,6 +19,8 @@ import { LetterSheet } from './LetterSheet';
 
 const CELL_PADDING = 4;
 const LARGE_FONT_SCALE = 1.3;
+/** At 100, Yoga's float rounding wraps the fifth cell on a screen 411.43 dp wide. */
+const ROW_WIDTH_PERCENT = 99.9;
 
 function LetterGrid({
   letters,
@@ -32,7 +34,10 @@ function LetterGrid({
   return (
     <View style={styles.grid}>
       {letters.map(letter => (
-        <View key={letter.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        <View
+          key={letter.id}
+          style={[styles.cell, { width: `${ROW_WIDTH_PERCENT / columnCount}%` }]}
+        >
           <RaisedSurface
             onPress={() => onSelect(letter)}
             style={styles.tile}
