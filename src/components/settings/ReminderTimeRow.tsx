@@ -3,6 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
+import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { LinkRow } from './SettingsRow';
 
@@ -14,8 +15,10 @@ interface ReminderTimeRowProps {
 
 export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // A fixed date without a daylight saving change, on which every time of day exists.
-  const date = new Date(`2001-01-15T${time}:00`);
+  // 15 January has no daylight saving change, so every time of day exists. The year is the current
+  // one, because Hermes applies today's UTC offset to past dates and the native picker does not.
+  const year = useServices().getNow().getFullYear();
+  const date = new Date(`${year}-01-15T${time}:00`);
 
   return (
     <>

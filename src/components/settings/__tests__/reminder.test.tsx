@@ -69,6 +69,15 @@ describe('in Settings', () => {
     expect(getButton('Time')).toHaveTextContent(/7:05/);
   });
 
+  test('the picker gets a date in the current year, for which Hermes has the UTC offset', async () => {
+    await pressButton('Time');
+    const timestamp =
+      Platform.OS === 'android'
+        ? NativeModules.RNCTimePicker.open.mock.lastCall[0].value
+        : screen.getByTestId('reminder-time-picker').props.date;
+    expect(new Date(timestamp).getFullYear()).toBe(new Date().getFullYear());
+  });
+
   test('a scheduling error is shown', async () => {
     jest.spyOn(services.reminders, 'schedule').mockRejectedValue(new Error('Scheduling failed'));
     await toggleSwitch('Daily reminder');
