@@ -63,7 +63,7 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   {
-    files: ['*.js', 'dev/*.js', 'plugins/**/*.js'],
+    files: ['*.js', 'dev/**/*.js', 'plugins/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

@@ -1,5 +1,8 @@
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { DevApp } from './DevApp';
+
+void SplashScreen.preventAutoHideAsync();
 
 registerRootComponent(DevApp);

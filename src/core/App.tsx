@@ -15,9 +15,6 @@ import { LoadedApp } from './LoadedApp';
 import { ThemeProvider } from './ThemeProvider';
 import { useStartup } from './useStartup';
 
-// The splash screen stays until fonts and stored records have loaded.
-void SplashScreen.preventAutoHideAsync();
-
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const { startup, retryStartup } = useStartup(services);

@@ -28,6 +28,7 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+/** With `getComponent` and inlineRequires, the modules of a screen run when it first opens. */
 export function RootNavigator() {
   const palette = usePalette();
   const isMotionReduced = useIsMotionReduced();
@@ -60,14 +61,14 @@ export function RootNavigator() {
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
-            <Stack.Screen name="WordDetail" component={WordDetailScreen} />
-            <Stack.Screen name="PhraseCategory" component={PhraseCategoryScreen} />
-            <Stack.Screen name="FamilyTerms" component={FamilyTermsScreen} />
-            <Stack.Screen name="RomanizationGuide" component={RomanizationGuideScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Document" component={DocumentScreen} />
+            <Stack.Screen name="UnitDetail" getComponent={() => UnitDetailScreen} />
+            <Stack.Screen name="WordDetail" getComponent={() => WordDetailScreen} />
+            <Stack.Screen name="PhraseCategory" getComponent={() => PhraseCategoryScreen} />
+            <Stack.Screen name="FamilyTerms" getComponent={() => FamilyTermsScreen} />
+            <Stack.Screen name="RomanizationGuide" getComponent={() => RomanizationGuideScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="Document" getComponent={() => DocumentScreen} />
             <Stack.Group
               screenOptions={{
                 animation: isMotionReduced ? 'none' : 'slide_from_bottom',
@@ -75,15 +76,15 @@ export function RootNavigator() {
                 fullScreenGestureEnabled: false,
               }}
             >
-              <Stack.Screen name="Player" component={PlayerScreen} />
-              <Stack.Screen name="PhraseDetail" component={PhraseDetailScreen} />
-              <Stack.Screen name="Paywall" component={PaywallScreen} />
+              <Stack.Screen name="Player" getComponent={() => PlayerScreen} />
+              <Stack.Screen name="PhraseDetail" getComponent={() => PhraseDetailScreen} />
+              <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
             </Stack.Group>
           </>
         ) : (
           <>
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
-            <Stack.Screen name="Preferences" component={PreferencesScreen} />
+            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+            <Stack.Screen name="Preferences" getComponent={() => PreferencesScreen} />
           </>
         )}
       </Stack.Navigator>

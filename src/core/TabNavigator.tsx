@@ -49,10 +49,10 @@ export function TabNavigator() {
       })}
     >
       <Tabs.Screen name="Learn" component={LearnScreen} />
-      <Tabs.Screen name="Words" component={WordsScreen} />
+      <Tabs.Screen name="Words" getComponent={() => WordsScreen} />
       <Tabs.Screen
         name="Review"
-        component={ReviewScreen}
+        getComponent={() => ReviewScreen}
         options={dueWordCount > 0 ? badgeOptions : {}}
       />
     </Tabs.Navigator>
