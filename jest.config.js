@@ -36,6 +36,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...commonOptions,

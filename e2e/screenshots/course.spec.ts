@@ -1,18 +1,8 @@
-import type { ExerciseType } from '../../src/domain/pack';
+import { EXERCISE_TYPES } from '../../src/domain/pack';
 import type { Question } from '../../src/domain/questions/types';
 import { listAnswerSteps, listContinueSteps } from '../../src/test-utils/answerSteps';
 import { course, listQuestions } from '../support/Learner';
 import { defineTour, openHistory, relaunchWithItems, scrollToEnd } from './capture';
-
-const EXERCISE_TYPES: ExerciseType[] = [
-  'flashcard',
-  'multipleChoice',
-  'listening',
-  'matching',
-  'fillBlank',
-  'sentenceBuilding',
-  'dialogue',
-];
 
 defineTour('onboarding and course map', async (learner, captureScreen) => {
   await learner.openApp('fresh_install');

@@ -60,5 +60,3 @@ export function createCourse(pack: Pack, region: Region) {
     getFamilyTermSearch: memoize(() => createFamilyTermSearch(pack.familyTerms)),
   };
 }
-
-export type Course = ReturnType<typeof createCourse>;

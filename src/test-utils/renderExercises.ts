@@ -1,7 +1,8 @@
 import type { Exercise, Pack } from '../domain/pack';
 import { pressButton } from './actions';
 import { replaceExercises } from './courseFixtures';
-import { createFakeServices, launchApp, type AppOptions, type FakeServices } from './renderApp';
+import { createFakeServices, type AppOptions, type FakeServices } from './fakeServices';
+import { launchApp } from './renderApp';
 
 interface ExerciseOptions extends Omit<AppOptions, 'pack'> {
   packOverrides?: Partial<Pack>;

@@ -6,7 +6,7 @@ import { continueSession, finishIntroduction, submitResult } from '../stores/ses
 import { startLesson } from '../stores/sessionStart';
 import type { AppStore } from '../stores/store';
 import { createTestPack } from './createTestPack';
-import { createFakeServices, type AppOptions, type FakeServices } from './createTestServices';
+import { createFakeServices, type AppOptions, type FakeServices } from './fakeServices';
 import { gradeQuestion } from './gradeQuestion';
 
 /** Starts Jest's fake clock on Wednesday 13 January 2027, at noon local time. */

@@ -9,6 +9,14 @@ export const BASE_DEPTH = 4;
 export const MAX_CONTENT_WIDTH = 600;
 export const PRESSED_OPACITY = 0.6;
 
+export const ROUND_BUTTON_STYLE = {
+  width: MIN_TOUCH_SIZE,
+  height: MIN_TOUCH_SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: RADIUS.round,
+} as const;
+
 export const COLUMN_STYLE = {
   width: '100%',
   maxWidth: MAX_CONTENT_WIDTH,

@@ -1,4 +1,4 @@
-import type { ExerciseType } from '../../../src/domain/pack';
+import { EXERCISE_TYPES } from '../../../src/domain/pack';
 import type { CompileContext } from '../context';
 import type { ReportError, SourceLocation } from '../errors';
 import type { ExerciseSource } from '../source/exerciseSchemas';
@@ -16,15 +16,6 @@ const WORDS_PER_FIRST_UNIT_LESSON: Range = [5, 9];
 const EXERCISES_PER_LESSON: Range = [8, 12];
 const EXERCISES_IN_FIRST_LESSON: Range = [10, 10];
 const EXERCISE_TYPES_PER_LESSON: Range = [4, Infinity];
-const EXERCISE_TYPES: ExerciseType[] = [
-  'flashcard',
-  'multipleChoice',
-  'listening',
-  'matching',
-  'fillBlank',
-  'sentenceBuilding',
-  'dialogue',
-];
 
 function createCountCheck(location: SourceLocation, reportError: ReportError) {
   return (label: string, count: number, [min, max]: Range) => {

@@ -7,7 +7,7 @@ import { useCourse, useSelectorOutsideSession } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { selectLessonProgress } from '../../stores/selectors';
 import { startLesson } from '../../stores/sessionStart';
-import { createStyles, GAP, RADIUS } from '../../theme';
+import { createStyles, GAP, RADIUS, ROUND_BUTTON_STYLE } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { RaisedSurface } from '../ui/RaisedSurface';
@@ -76,11 +76,7 @@ const useStyles = createStyles(palette => ({
   content: { flexDirection: 'row', alignItems: 'center', gap: GAP, padding: 13 },
   text: { flex: 1 },
   marker: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
+    ...ROUND_BUTTON_STYLE,
     borderWidth: 1,
   },
   completed: { borderColor: palette.successOutline, backgroundColor: palette.successContainer },

@@ -90,7 +90,7 @@ export function AnswerOption(props: AnswerOptionProps) {
 
 const useStyles = createStyles(palette => ({
   cell: { flex: 1 },
-  cellContent: { paddingHorizontal: 6 },
+  cellContent: { flexGrow: 1, paddingHorizontal: 6 },
   cellText: { fontSize: 15, lineHeight: 20 },
   content: {
     minHeight: 56,

@@ -1,96 +1,70 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { gradeChoice } from '../../domain/questions/grading';
-import type { FillBlankQuestion } from '../../domain/questions/types';
+import type { FillBlankQuestion, Tile } from '../../domain/questions/types';
 import { replaceToken, splitTokens } from '../../domain/sentences';
 import { t } from '../../i18n';
 import { createStyles } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { BENGALI_LANGUAGE, BengaliText } from '../ui/BengaliText';
 import { Romanization } from '../ui/Romanization';
-import { CheckButton } from './CheckButton';
-import { describeMeaning } from './describeMeaning';
-import { ExerciseLayout } from './ExerciseLayout';
-import { findWrongOption, OptionList } from './OptionList';
-import { PromptCard } from './PromptCard';
+import { ChoiceLayout } from './ChoiceLayout';
 import type { ExerciseProps } from './types';
 
 const GAP_TEXT = '_____';
 
-export function FillBlankExercise(props: ExerciseProps<FillBlankQuestion>) {
-  const { question, result, onSubmit, onContinue } = props;
-  const { subject, gapIndex, options } = question;
-  const styles = useStyles();
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const selectedOption = selectedIndex === null ? undefined : options[selectedIndex];
-  const wrongOption = findWrongOption(question, selectedIndex);
+interface GapSentenceProps {
+  question: FillBlankQuestion;
+  selectedOption: Tile | undefined;
+}
 
+function GapSentence({ question: { subject, gapIndex }, selectedOption }: GapSentenceProps) {
+  const styles = useStyles();
   return (
-    <ExerciseLayout
-      title={t('exercises.fillBlank.title')}
-      actions={
-        <CheckButton
-          answer={selectedIndex}
-          onCheck={index => onSubmit(gradeChoice(question, index))}
-        />
-      }
-      feedback={
-        result && {
-          outcome: result.outcome,
-          answers: [subject],
-          highlightedIndex: gapIndex,
-          explanation: wrongOption && describeMeaning(wrongOption),
-        }
-      }
-      onContinue={onContinue}
-    >
-      <PromptCard>
-        <View style={styles.prompt}>
-          <View
-            accessible
-            accessibilityLanguage={BENGALI_LANGUAGE}
-            aria-label={replaceToken(
-              subject.script,
-              gapIndex,
-              selectedOption?.script ?? t('exercises.fillBlank.gap'),
-            )}
-            style={styles.sentence}
-          >
-            {splitTokens(subject.script).map(({ prefix, text, suffix }, index) =>
-              index === gapIndex ? (
-                <View key={index} style={styles.gapToken}>
-                  <View style={styles.gap}>
-                    <BengaliText color="accentForeground" isCentered style={styles.script}>
-                      {selectedOption?.script ?? ' '}
-                    </BengaliText>
-                  </View>
-                  <BengaliText style={styles.script}>{suffix}</BengaliText>
-                </View>
-              ) : (
-                <BengaliText key={index} style={styles.script}>
-                  {prefix + text + suffix}
+    <View style={styles.prompt}>
+      <View
+        accessible
+        accessibilityLanguage={BENGALI_LANGUAGE}
+        aria-label={replaceToken(
+          subject.script,
+          gapIndex,
+          selectedOption?.script ?? t('exercises.fillBlank.gap'),
+        )}
+        style={styles.sentence}
+      >
+        {splitTokens(subject.script).map(({ prefix, text, suffix }, index) =>
+          index === gapIndex ? (
+            <View key={index} style={styles.gapToken}>
+              <View style={styles.gap}>
+                <BengaliText color="accentForeground" isCentered style={styles.script}>
+                  {selectedOption?.script ?? ' '}
                 </BengaliText>
-              ),
-            )}
-          </View>
-          <Romanization isCentered>
-            {replaceToken(subject.romanization, gapIndex, selectedOption?.romanization ?? GAP_TEXT)}
-          </Romanization>
-          <AppText color="foregroundSecondary" isCentered>
-            {subject.english}
-          </AppText>
-        </View>
-      </PromptCard>
-      <OptionList
-        options={options}
-        language="bengali"
-        answerIndex={question.answerIndex}
-        selectedIndex={selectedIndex}
-        isGraded={result !== undefined}
-        onSelect={setSelectedIndex}
-      />
-    </ExerciseLayout>
+              </View>
+              <BengaliText style={styles.script}>{suffix}</BengaliText>
+            </View>
+          ) : (
+            <BengaliText key={index} style={styles.script}>
+              {prefix + text + suffix}
+            </BengaliText>
+          ),
+        )}
+      </View>
+      <Romanization isCentered>
+        {replaceToken(subject.romanization, gapIndex, selectedOption?.romanization ?? GAP_TEXT)}
+      </Romanization>
+      <AppText color="foregroundSecondary" isCentered>
+        {subject.english}
+      </AppText>
+    </View>
+  );
+}
+
+export function FillBlankExercise(props: ExerciseProps<FillBlankQuestion>) {
+  return (
+    <ChoiceLayout
+      {...props}
+      title={t('exercises.fillBlank.title')}
+      renderPrompt={option => <GapSentence question={props.question} selectedOption={option} />}
+    />
   );
 }
 

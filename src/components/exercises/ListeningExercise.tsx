@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import { gradeChoice } from '../../domain/questions/grading';
 import type { ChoiceQuestion } from '../../domain/questions/types';
 import { SKIPPED_RESULT } from '../../domain/scoring';
 import { useAutoplay } from '../../hooks/useAutoplay';
@@ -9,17 +8,15 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { AudioControls } from '../ui/AudioButton';
 import { TextButton } from '../ui/TextButton';
-import { CheckButton } from './CheckButton';
-import { describeMeaning } from './describeMeaning';
-import { ExerciseLayout } from './ExerciseLayout';
-import { findWrongOption, OptionList } from './OptionList';
-import { PromptCard } from './PromptCard';
+import { ChoiceLayout } from './ChoiceLayout';
 import type { ExerciseProps } from './types';
 
-export function ListeningExercise(props: ExerciseProps<ChoiceQuestion> & { onSkip: () => void }) {
-  const { question, result, onSubmit, onContinue, onSkip } = props;
+export function ListeningExercise({
+  onSkip,
+  ...props
+}: ExerciseProps<ChoiceQuestion> & { onSkip: () => void }) {
+  const { question, result, onSubmit } = props;
   const { subject } = question;
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { isShort } = useScreenSize();
   const hasClip = useServices().audio.hasClip(subject.audioFile);
 
@@ -29,45 +26,22 @@ export function ListeningExercise(props: ExerciseProps<ChoiceQuestion> & { onSki
     if (!hasClip) onSubmit(SKIPPED_RESULT);
   }, [hasClip, onSubmit]);
 
-  const wrongOption = findWrongOption(question, selectedIndex);
-  const explanation =
-    result?.outcome === 'skipped'
-      ? t('feedback.audioFailed')
-      : wrongOption && describeMeaning(wrongOption);
-
-  return (
-    <ExerciseLayout
-      title={t('exercises.listening.title')}
-      actions={
-        <CheckButton
-          answer={selectedIndex}
-          onCheck={index => onSubmit(gradeChoice(question, index))}
-        />
-      }
-      feedback={result && { outcome: result.outcome, answers: [subject], explanation }}
-      onContinue={onContinue}
-    >
-      <PromptCard>
-        <AudioControls
-          text={subject}
-          variant={isShort ? 'regular' : 'large'}
-          isTextHidden
-          onFailure={reportFailure}
-        />
-        <TextButton
-          label={t('exercises.listening.skip')}
-          isDisabled={result !== undefined}
-          onPress={onSkip}
-        />
-      </PromptCard>
-      <OptionList
-        options={question.options}
-        language={question.optionLanguage}
-        answerIndex={question.answerIndex}
-        selectedIndex={selectedIndex}
-        isGraded={result !== undefined}
-        onSelect={setSelectedIndex}
+  const prompt = (
+    <>
+      <AudioControls
+        text={subject}
+        variant={isShort ? 'regular' : 'large'}
+        isTextHidden
+        onFailure={reportFailure}
       />
-    </ExerciseLayout>
+      <TextButton
+        label={t('exercises.listening.skip')}
+        isDisabled={result !== undefined}
+        onPress={onSkip}
+      />
+    </>
+  );
+  return (
+    <ChoiceLayout {...props} title={t('exercises.listening.title')} renderPrompt={() => prompt} />
   );
 }

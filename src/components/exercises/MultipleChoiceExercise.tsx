@@ -1,65 +1,41 @@
-import { useState } from 'react';
-
-import { gradeChoice } from '../../domain/questions/grading';
 import type { ChoiceQuestion } from '../../domain/questions/types';
 import { useAutoplay } from '../../hooks/useAutoplay';
 import { t } from '../../i18n';
 import { AudioControls } from '../ui/AudioButton';
 import { BengaliText, chooseHeadlineSize } from '../ui/BengaliText';
-import { CheckButton } from './CheckButton';
-import { describeMeaning } from './describeMeaning';
-import { ExerciseLayout } from './ExerciseLayout';
-import { findWrongOption, OptionList } from './OptionList';
-import { BengaliPrompt, EnglishPrompt, PromptCard } from './PromptCard';
+import { ChoiceLayout } from './ChoiceLayout';
+import { BengaliPrompt, EnglishPrompt } from './PromptCard';
 import type { ExerciseProps } from './types';
 
+function buildPrompt({ subject, optionLanguage }: ChoiceQuestion) {
+  switch (optionLanguage) {
+    case 'english':
+      return (
+        <>
+          <BengaliPrompt text={subject} />
+          <AudioControls text={subject} />
+        </>
+      );
+    case 'bengali':
+      return <EnglishPrompt english={subject.english} />;
+    case 'romanization':
+      return (
+        <BengaliText size={chooseHeadlineSize(subject.script)} isCentered>
+          {subject.script}
+        </BengaliText>
+      );
+  }
+}
+
 export function MultipleChoiceExercise(props: ExerciseProps<ChoiceQuestion>) {
-  const { question, result, onSubmit, onContinue } = props;
-  const { subject, optionLanguage } = question;
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const { subject, optionLanguage } = props.question;
   useAutoplay(optionLanguage === 'english' ? [subject] : []);
-
-  const wrongOption = findWrongOption(question, selectedIndex);
-  const explanation =
-    wrongOption &&
-    (optionLanguage === 'romanization'
-      ? t('feedback.wrongReading', { romanization: wrongOption.romanization })
-      : describeMeaning(wrongOption));
-
+  const prompt = buildPrompt(props.question);
   return (
-    <ExerciseLayout
+    <ChoiceLayout
+      {...props}
       title={t(`exercises.multipleChoice.${optionLanguage}`)}
-      actions={
-        <CheckButton
-          answer={selectedIndex}
-          onCheck={index => onSubmit(gradeChoice(question, index))}
-        />
-      }
-      feedback={result && { outcome: result.outcome, answers: [subject], explanation }}
-      onContinue={onContinue}
-    >
-      <PromptCard>
-        {optionLanguage === 'english' && (
-          <>
-            <BengaliPrompt text={subject} />
-            <AudioControls text={subject} />
-          </>
-        )}
-        {optionLanguage === 'bengali' && <EnglishPrompt english={subject.english} />}
-        {optionLanguage === 'romanization' && (
-          <BengaliText size={chooseHeadlineSize(subject.script)} isCentered>
-            {subject.script}
-          </BengaliText>
-        )}
-      </PromptCard>
-      <OptionList
-        options={question.options}
-        language={optionLanguage}
-        answerIndex={question.answerIndex}
-        selectedIndex={selectedIndex}
-        isGraded={result !== undefined}
-        onSelect={setSelectedIndex}
-      />
-    </ExerciseLayout>
+      renderPrompt={() => prompt}
+    />
   );
 }

@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { padding: CELL_PADDING },
   tile: { flexGrow: 1 },
-  tileContent: { paddingTop: 4, paddingBottom: 6 },
+  tileContent: { flexGrow: 1, paddingTop: 4, paddingBottom: 6 },
   glyph: { fontSize: 28, lineHeight: 43 },
   sound: { fontSize: 14, lineHeight: 19 },
 });

@@ -90,7 +90,13 @@ export function PlansLoading() {
 const useStyles = createStyles(palette => ({
   plans: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginTop: GAP },
   plan: { flexGrow: 1, minWidth: '45%' },
-  planContent: { alignItems: 'center', paddingHorizontal: 8, paddingTop: 20, paddingBottom: GAP },
+  planContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    paddingTop: 20,
+    paddingBottom: GAP,
+  },
   planName: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   price: { fontSize: 28, lineHeight: 36 },
   saving: {

@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { SLOW_RATE, speakText } from '../../stores/speech';
-import { createStyles, GAP, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
+import { createStyles, GAP, ROUND_BUTTON_STYLE } from '../../theme';
 import { AppText } from './AppText';
 import { FlatPressable } from './FlatPressable';
 import { Icon } from './Icon';
@@ -73,11 +73,7 @@ export function AudioControls(props: AudioButtonProps) {
 
 const useStyles = createStyles(palette => ({
   button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
+    ...ROUND_BUTTON_STYLE,
     borderWidth: 1,
     borderColor: palette.accentOutline,
     backgroundColor: palette.accentContainer,

@@ -1,4 +1,4 @@
-import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
+import { createStyles, ROUND_BUTTON_STYLE } from '../../theme';
 import { FlatPressable } from './FlatPressable';
 import { Icon, type IconName } from './Icon';
 
@@ -19,11 +19,7 @@ export function IconButton({ icon, label, onPress }: IconButtonProps) {
 
 const useStyles = createStyles(palette => ({
   button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
+    ...ROUND_BUTTON_STYLE,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.cardBackground,

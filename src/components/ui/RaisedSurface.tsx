@@ -47,12 +47,7 @@ export interface RaisedSurfaceProps extends Omit<PressableProps, 'style' | 'chil
   children: ReactNode;
 }
 
-/**
- * A top layer over a solid base. A press moves the top layer down.
- *
- * To size it to its content, put it in a row. In a column that does not stretch its width, Yoga
- * grows the top layer to all available height, which a browser does not.
- */
+/** A top layer over a solid base. A press moves the top layer down. */
 export function RaisedSurface({
   tone = 'neutral',
   radius = RADIUS.option,
@@ -107,5 +102,6 @@ export function RaisedSurface({
 const styles = StyleSheet.create({
   container: { paddingBottom: BASE_DEPTH },
   base: { position: 'absolute', top: BASE_DEPTH, right: 0, bottom: 0, left: 0 },
-  top: { flexGrow: 1, borderWidth: 1 },
+  // No flexGrow: in a content-sized column, Yoga would grow it to all the available height.
+  top: { borderWidth: 1 },
 });

@@ -1,7 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import { t } from '../../i18n';
-import { createStyles, FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, usePalette } from '../../theme';
+import { createStyles, FONT_FAMILIES, RADIUS, ROUND_BUTTON_STYLE, usePalette } from '../../theme';
 import { FlatPressable } from './FlatPressable';
 import { Icon } from './Icon';
 
@@ -76,9 +76,6 @@ const useStyles = createStyles(palette => ({
     outlineStyle: 'solid',
   },
   clearButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...ROUND_BUTTON_STYLE,
   },
 }));

@@ -24,7 +24,8 @@ import {
   replaceExercises,
 } from '../../test-utils/courseFixtures';
 import { disconnectNetwork } from '../../test-utils/device';
-import { createFakeServices, launchApp, relaunchApp, renderApp } from '../../test-utils/renderApp';
+import { createFakeServices } from '../../test-utils/fakeServices';
+import { launchApp, relaunchApp, renderApp } from '../../test-utils/renderApp';
 
 const water = course.getWord('pani');
 

@@ -29,13 +29,8 @@ import {
   toWordStats,
 } from '../../test-utils/courseFixtures';
 import { advanceTime, disconnectNetwork, HOUR_MS, suspendApp } from '../../test-utils/device';
-import {
-  createFakeServices,
-  launchApp,
-  relaunchApp,
-  renderApp,
-  type FakeServices,
-} from '../../test-utils/renderApp';
+import { createFakeServices, type FakeServices } from '../../test-utils/fakeServices';
+import { launchApp, relaunchApp, renderApp } from '../../test-utils/renderApp';
 import { renderExercises } from '../../test-utils/renderExercises';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));

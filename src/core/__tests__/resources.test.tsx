@@ -25,7 +25,8 @@ import {
   replaceExercises,
 } from '../../test-utils/courseFixtures';
 import { advanceTime } from '../../test-utils/device';
-import { createFakeServices, launchApp, renderApp } from '../../test-utils/renderApp';
+import { createFakeServices } from '../../test-utils/fakeServices';
+import { launchApp, renderApp } from '../../test-utils/renderApp';
 
 const listHostElements = () => screen.root.findAll(element => typeof element.type === 'string');
 

@@ -93,3 +93,4 @@ export const ExerciseSchema = v.variant('type', [
 ]);
 export type Exercise = v.InferOutput<typeof ExerciseSchema>;
 export type ExerciseType = Exercise['type'];
+export const EXERCISE_TYPES = ExerciseSchema.options.map(option => option.entries.type.literal);

@@ -10,7 +10,6 @@ export const PhraseSchema = v.object({
 export type Phrase = v.InferOutput<typeof PhraseSchema>;
 
 export const PhraseCategorySchema = v.object({ id: IdSchema, title: v.string(), icon: v.string() });
-export type PhraseCategory = v.InferOutput<typeof PhraseCategorySchema>;
 
 const AddressSchema = v.object({
   ...SpokenTextSchema.entries,

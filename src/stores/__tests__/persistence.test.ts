@@ -1,7 +1,7 @@
 import { NewerFormatError } from '../../domain/recordFormat';
 import { DEFAULT_RECORDS } from '../../domain/records';
 import { firstLesson } from '../../test-utils/courseFixtures';
-import { createFakeServices } from '../../test-utils/createTestServices';
+import { createFakeServices } from '../../test-utils/fakeServices';
 import {
   advanceSeconds,
   flushPromises,

@@ -13,7 +13,8 @@ import {
   selectRadio,
 } from '../../../test-utils/actions';
 import { course } from '../../../test-utils/courseFixtures';
-import { readStoredRecord, relaunchApp, renderApp } from '../../../test-utils/renderApp';
+import { readStoredRecord } from '../../../test-utils/fakeServices';
+import { relaunchApp, renderApp } from '../../../test-utils/renderApp';
 
 describe('onboarding', () => {
   test('preselects 5 minutes and Bangladesh', async () => {

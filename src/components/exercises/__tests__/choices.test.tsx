@@ -13,7 +13,7 @@ import {
 } from '../../../test-utils/actions';
 import { listAnswerSteps } from '../../../test-utils/answerSteps';
 import { findExercise } from '../../../test-utils/courseFixtures';
-import { readStoredRecord, type FakeServices } from '../../../test-utils/renderApp';
+import { readStoredRecord, type FakeServices } from '../../../test-utils/fakeServices';
 import { renderExercises } from '../../../test-utils/renderExercises';
 import { describeMeaning } from '../describeMeaning';
 

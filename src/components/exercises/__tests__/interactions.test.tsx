@@ -18,7 +18,7 @@ import {
 import { listAnswerSteps } from '../../../test-utils/answerSteps';
 import { course, findExercise } from '../../../test-utils/courseFixtures';
 import { listAnnouncements } from '../../../test-utils/device';
-import { readStoredRecord } from '../../../test-utils/renderApp';
+import { readStoredRecord } from '../../../test-utils/fakeServices';
 import { renderExercises } from '../../../test-utils/renderExercises';
 import { describeMeaning } from '../describeMeaning';
 import { SWIPE_GESTURE_ID } from '../SwipeableCard';

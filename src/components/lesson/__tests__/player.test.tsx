@@ -22,7 +22,8 @@ import {
   replaceExercises,
 } from '../../../test-utils/courseFixtures';
 import { advanceTime, MINUTE_MS, suspendApp, triggerSystemBack } from '../../../test-utils/device';
-import { readStoredRecord, renderApp } from '../../../test-utils/renderApp';
+import { readStoredRecord } from '../../../test-utils/fakeServices';
+import { renderApp } from '../../../test-utils/renderApp';
 import { renderExercises } from '../../../test-utils/renderExercises';
 
 const choice = findExercise('multipleChoice', question => question.wordIds.length === 1);

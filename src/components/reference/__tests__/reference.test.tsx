@@ -13,7 +13,8 @@ import {
 } from '../../../test-utils/actions';
 import { course } from '../../../test-utils/courseFixtures';
 import { advanceTime } from '../../../test-utils/device';
-import { readStoredRecord, renderApp, type FakeServices } from '../../../test-utils/renderApp';
+import { readStoredRecord, type FakeServices } from '../../../test-utils/fakeServices';
+import { renderApp } from '../../../test-utils/renderApp';
 
 let services: FakeServices;
 

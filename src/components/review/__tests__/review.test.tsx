@@ -22,7 +22,8 @@ import {
   toWordStats,
 } from '../../../test-utils/courseFixtures';
 import { HOUR_MS, suspendApp } from '../../../test-utils/device';
-import { readStoredRecord, renderApp, type AppOptions } from '../../../test-utils/renderApp';
+import { readStoredRecord, type AppOptions } from '../../../test-utils/fakeServices';
+import { renderApp } from '../../../test-utils/renderApp';
 
 const firstWord = freeWords[0]!;
 const secondWord = freeWords[1]!;

@@ -12,7 +12,8 @@ import {
 } from '../../../test-utils/actions';
 import { findExercise } from '../../../test-utils/courseFixtures';
 import { suspendApp } from '../../../test-utils/device';
-import { readStoredRecord, renderApp, type FakeServices } from '../../../test-utils/renderApp';
+import { readStoredRecord, type FakeServices } from '../../../test-utils/fakeServices';
+import { renderApp } from '../../../test-utils/renderApp';
 import { renderExercises } from '../../../test-utils/renderExercises';
 
 /** Chooses the time in Android's dialog or on the iOS spinner. */

@@ -25,12 +25,10 @@ import {
 } from '../../../test-utils/courseFixtures';
 import {
   createFakeServices,
-  launchApp,
   readStoredRecord,
-  relaunchApp,
-  renderApp,
   type AppOptions,
-} from '../../../test-utils/renderApp';
+} from '../../../test-utils/fakeServices';
+import { launchApp, relaunchApp, renderApp } from '../../../test-utils/renderApp';
 import { renderExercises } from '../../../test-utils/renderExercises';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../../theme';
 

@@ -18,12 +18,8 @@ import {
 } from '../../../test-utils/actions';
 import { course, findExercise, replaceExercises } from '../../../test-utils/courseFixtures';
 import { advanceTime, suspendApp } from '../../../test-utils/device';
-import {
-  createFakeServices,
-  launchApp,
-  readStoredRecord,
-  renderApp,
-} from '../../../test-utils/renderApp';
+import { createFakeServices, readStoredRecord } from '../../../test-utils/fakeServices';
+import { launchApp, renderApp } from '../../../test-utils/renderApp';
 
 const UNAVAILABLE_MESSAGE = 'Store unavailable, try again later';
 

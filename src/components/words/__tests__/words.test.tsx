@@ -18,7 +18,8 @@ import {
   premiumWord,
   toWordStats,
 } from '../../../test-utils/courseFixtures';
-import { renderApp, type AppOptions } from '../../../test-utils/renderApp';
+import { type AppOptions } from '../../../test-utils/fakeServices';
+import { renderApp } from '../../../test-utils/renderApp';
 import { VerbTableSection } from '../VerbTableSection';
 
 const water = course.getWord('pani');

@@ -8,7 +8,7 @@ import { createSeededRandom } from '../../../../dev/random.fake';
 import { REGIONS } from '../../../domain/pack';
 import { PRODUCT_IDS } from '../../../services/billing';
 import type { KeyValueStorage } from '../../../services/storage';
-import { createFakeServices } from '../../../test-utils/createTestServices';
+import { createFakeServices } from '../../../test-utils/fakeServices';
 import {
   advanceSeconds,
   answerQuestion,
