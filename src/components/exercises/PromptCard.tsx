@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { BengaliString } from '../../domain/pack';
@@ -21,7 +21,13 @@ export function EnglishPrompt({ english }: { english: string }) {
   );
 }
 
-export function BengaliPrompt({ text, isRevealed }: { text: BengaliString; isRevealed?: boolean }) {
+export const BengaliPrompt = memo(function BengaliPrompt({
+  text,
+  isRevealed,
+}: {
+  text: BengaliString;
+  isRevealed?: boolean;
+}) {
   const { isShort } = useScreenSize();
   const shortScreenSize = text.script.includes(' ') ? 'regular' : 'large';
   return (
@@ -38,7 +44,7 @@ export function BengaliPrompt({ text, isRevealed }: { text: BengaliString; isRev
       </Romanization>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 10, paddingVertical: 18 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { SpokenText } from '../../domain/pack';
@@ -61,7 +62,7 @@ export function AudioButton({
 }
 
 /** The play button beside its slow counterpart. */
-export function AudioControls(props: AudioButtonProps) {
+export const AudioControls = memo(function AudioControls(props: AudioButtonProps) {
   const styles = useStyles();
   return (
     <View style={styles.controls}>
@@ -69,7 +70,7 @@ export function AudioControls(props: AudioButtonProps) {
       <AudioButton {...props} variant="slow" />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(palette => ({
   button: {

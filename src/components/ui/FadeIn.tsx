@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Animated, type ViewProps } from 'react-native';
 
 import { useTimedValue } from '../../hooks/useMotion';
@@ -10,6 +11,10 @@ interface FadeInProps extends ViewProps {
 
 export function FadeIn({ offset = 14, durationMs = 320, style, ...viewProps }: FadeInProps) {
   const opacity = useTimedValue(1, durationMs, 0);
-  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [offset, 0] });
+  // A new interpolation would rebuild the native animation graph on each render.
+  const translateY = useMemo(
+    () => opacity.interpolate({ inputRange: [0, 1], outputRange: [offset, 0] }),
+    [opacity, offset],
+  );
   return <Animated.View style={[style, { opacity, transform: [{ translateY }] }]} {...viewProps} />;
 }
