@@ -6,14 +6,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { LoadedApp } from './LoadedApp';
+import { ThemeProvider } from './ThemeProvider';
+import { useStartup } from './useStartup';
 import { FaultScreen } from '../components/screens/FaultScreen';
 import { ReducedMotionContext, useSystemReducedMotion } from '../hooks/useMotion';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/types';
 import { FONT_ASSETS } from '../theme/fonts';
-import { LoadedApp } from './LoadedApp';
-import { ThemeProvider } from './ThemeProvider';
-import { useStartup } from './useStartup';
 
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

@@ -1,13 +1,13 @@
 import { useLayoutEffect } from 'react';
 
-import { useServices } from '../hooks/useServices';
-import { useAppDispatch, useSetting } from '../hooks/useStore';
-import { discardSession } from '../stores/sessionProgress';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 import { StorageNotices } from './StorageNotices';
 import { ThemeProvider } from './ThemeProvider';
 import { useLifecycle } from './useLifecycle';
+import { useServices } from '../hooks/useServices';
+import { useAppDispatch, useSetting } from '../hooks/useStore';
+import { discardSession } from '../stores/sessionProgress';
 
 export function LoadedApp() {
   const dispatch = useAppDispatch();

@@ -6,9 +6,11 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
+import { TabNavigator } from './TabNavigator';
 import { AboutScreen } from '../components/screens/AboutScreen';
 import { DocumentScreen } from '../components/screens/DocumentScreen';
 import { FamilyTermsScreen } from '../components/screens/FamilyTermsScreen';
+import { OnboardingScreen } from '../components/screens/OnboardingScreen';
 import { PaywallScreen } from '../components/screens/PaywallScreen';
 import { PhraseCategoryScreen } from '../components/screens/PhraseCategoryScreen';
 import { PhraseDetailScreen } from '../components/screens/PhraseDetailScreen';
@@ -17,14 +19,12 @@ import { PreferencesScreen } from '../components/screens/PreferencesScreen';
 import { RomanizationGuideScreen } from '../components/screens/RomanizationGuideScreen';
 import { SettingsScreen } from '../components/screens/SettingsScreen';
 import { UnitDetailScreen } from '../components/screens/UnitDetailScreen';
-import { WelcomeScreen } from '../components/screens/WelcomeScreen';
 import { WordDetailScreen } from '../components/screens/WordDetailScreen';
 import { useIsMotionReduced } from '../hooks/useMotion';
 import type { StackParams } from '../hooks/useNavigation';
 import { useServices } from '../hooks/useServices';
 import { useSetting } from '../hooks/useStore';
 import { DARK_PALETTE, usePalette } from '../theme';
-import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -83,7 +83,7 @@ export function RootNavigator() {
           </>
         ) : (
           <>
-            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+            <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
             <Stack.Screen name="Preferences" getComponent={() => PreferencesScreen} />
           </>
         )}

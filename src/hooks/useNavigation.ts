@@ -11,7 +11,7 @@ import { useAppDispatch } from './useStore';
 export type TabParams = { Learn: undefined; Words: undefined; Review: undefined };
 
 export type StackParams = {
-  Welcome: undefined;
+  Onboarding: undefined;
   Preferences: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   UnitDetail: { unitId: number };

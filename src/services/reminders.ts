@@ -19,7 +19,7 @@ export interface Reminders {
   subscribeToTaps(listener: () => void): () => void;
 }
 
-const REMINDER_ID = 'daily-reminder';
+const DAILY_TRIGGER_ID = 'daily-reminder';
 const CHANNEL_ID = 'reminders';
 
 /** Has no effect on iOS. */
@@ -34,7 +34,7 @@ async function scheduleReminder(time: string, text: ReminderText): Promise<void>
   await createChannel(text.channelName);
   await Notifications.scheduleNotificationAsync({
     // Both platforms replace a request that has the same identifier.
-    identifier: REMINDER_ID,
+    identifier: DAILY_TRIGGER_ID,
     content: { title: text.title, body: text.body, sound: true },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DAILY,
@@ -71,13 +71,13 @@ export function createReminders(): Reminders {
     schedule: (time, text) => enqueueOperation(() => scheduleReminder(time, text)),
 
     cancel: () =>
-      enqueueOperation(() => Notifications.cancelScheduledNotificationAsync(REMINDER_ID)),
+      enqueueOperation(() => Notifications.cancelScheduledNotificationAsync(DAILY_TRIGGER_ID)),
 
     openSystemSettings: () => Linking.openSettings(),
 
     subscribeToTaps(listener) {
       const subscription = Notifications.addNotificationResponseReceivedListener(response => {
-        if (response.notification.request.identifier === REMINDER_ID) listener();
+        if (response.notification.request.identifier === DAILY_TRIGGER_ID) listener();
       });
       return () => subscription.remove();
     },

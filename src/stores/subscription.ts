@@ -54,11 +54,11 @@ function awaitStoreRequest(request: Promise<StoreEntitlement>): AppThunk<Promise
   };
 }
 
-export function purchaseProduct(productId: string): AppThunk<Promise<StoreOutcome>> {
+export function requestSubscription(productId: string): AppThunk<Promise<StoreOutcome>> {
   return (dispatch, _, { billing }) => dispatch(awaitStoreRequest(billing.purchase(productId)));
 }
 
-export function restorePurchases(): AppThunk<Promise<StoreOutcome>> {
+export function requestRestoration(): AppThunk<Promise<StoreOutcome>> {
   return (dispatch, _, { billing }) =>
     dispatch(awaitStoreRequest(billing.restore({ allowSignInPrompt: true })));
 }

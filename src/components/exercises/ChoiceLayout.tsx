@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
-import { gradeChoice } from '../../domain/questions/grading';
-import type { ChoiceQuestion, FillBlankQuestion, Tile } from '../../domain/questions/types';
-import { t } from '../../i18n';
 import { CheckButton } from './CheckButton';
 import { describeMeaning } from './describeMeaning';
 import { ExerciseLayout } from './ExerciseLayout';
 import { findWrongOption, OptionList } from './OptionList';
 import { PromptCard } from './PromptCard';
 import type { ExerciseProps } from './types';
+import { gradeChoice } from '../../domain/questions/grading';
+import type { ChoiceQuestion, FillBlankQuestion, Tile } from '../../domain/questions/types';
+import { t } from '../../i18n';
 
 interface ChoiceLayoutProps extends ExerciseProps<ChoiceQuestion | FillBlankQuestion> {
   title: string;

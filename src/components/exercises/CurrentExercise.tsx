@@ -1,9 +1,5 @@
 import { useCallback } from 'react';
 
-import type { Question } from '../../domain/questions/types';
-import type { QuestionResult } from '../../domain/scoring';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { continueSession, skipListening, submitResult } from '../../stores/sessionProgress';
 import { DialogueExercise } from './DialogueExercise';
 import { FillBlankExercise } from './FillBlankExercise';
 import { FlashcardExercise } from './FlashcardExercise';
@@ -11,6 +7,10 @@ import { ListeningExercise } from './ListeningExercise';
 import { MatchingExercise } from './MatchingExercise';
 import { MultipleChoiceExercise } from './MultipleChoiceExercise';
 import { SentenceBuildingExercise } from './SentenceBuildingExercise';
+import type { Question } from '../../domain/questions/types';
+import type { QuestionResult } from '../../domain/scoring';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { continueSession, skipListening, submitResult } from '../../stores/sessionProgress';
 
 interface CurrentExerciseProps {
   question: Question;

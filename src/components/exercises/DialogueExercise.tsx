@@ -1,6 +1,12 @@
 import { useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
+import { CheckButton } from './CheckButton';
+import { describeMeaning } from './describeMeaning';
+import { DialogueBubble } from './DialogueBubble';
+import { ExerciseLayout } from './ExerciseLayout';
+import { findWrongOption, OptionList } from './OptionList';
+import type { ExerciseProps, Feedback } from './types';
 import { gradeDialogue } from '../../domain/questions/grading';
 import type { DialogueQuestion, DialogueReply } from '../../domain/questions/types';
 import { listDistinguishingWordIds } from '../../domain/questions/utterances';
@@ -10,12 +16,6 @@ import { useCourse } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { Notice } from '../ui/Notice';
 import { RaisedButton } from '../ui/RaisedButton';
-import { CheckButton } from './CheckButton';
-import { describeMeaning } from './describeMeaning';
-import { DialogueBubble } from './DialogueBubble';
-import { ExerciseLayout } from './ExerciseLayout';
-import { findWrongOption, OptionList } from './OptionList';
-import type { ExerciseProps, Feedback } from './types';
 
 function buildFeedback(
   question: DialogueQuestion,

@@ -1,13 +1,13 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { FeedbackPanel } from './FeedbackPanel';
+import type { Feedback } from './types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLUMN_STYLE, GAP } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { FadeIn } from '../ui/FadeIn';
 import { ScreenFooter } from '../ui/Screen';
-import { FeedbackPanel } from './FeedbackPanel';
-import type { Feedback } from './types';
 
 interface ExerciseLayoutProps {
   label?: string;

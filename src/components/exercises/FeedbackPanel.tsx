@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 
+import type { Feedback } from './types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAutoplay } from '../../hooks/useAutoplay';
 import { useServices } from '../../hooks/useServices';
@@ -15,7 +16,6 @@ import { NoteText } from '../ui/NoteText';
 import { RaisedButton } from '../ui/RaisedButton';
 import { useBottomPadding } from '../ui/Screen';
 import { Sentence } from '../words/Sentence';
-import type { Feedback } from './types';
 
 const APPEARANCES = {
   correct: {

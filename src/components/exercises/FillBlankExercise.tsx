@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { ChoiceLayout } from './ChoiceLayout';
+import type { ExerciseProps } from './types';
 import type { FillBlankQuestion, Tile } from '../../domain/questions/types';
 import { replaceToken, splitTokens } from '../../domain/sentences';
 import { t } from '../../i18n';
@@ -7,8 +9,6 @@ import { createStyles } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { BENGALI_LANGUAGE, BengaliText } from '../ui/BengaliText';
 import { Romanization } from '../ui/Romanization';
-import { ChoiceLayout } from './ChoiceLayout';
-import type { ExerciseProps } from './types';
 
 const GAP_TEXT = '_____';
 

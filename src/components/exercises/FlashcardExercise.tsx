@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExerciseLayout } from './ExerciseLayout';
+import { BengaliPrompt } from './PromptCard';
+import { SwipeableCard } from './SwipeableCard';
+import type { ExerciseProps } from './types';
 import { gradeFlashcard } from '../../domain/questions/grading';
 import type { FlashcardQuestion } from '../../domain/questions/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -14,10 +18,6 @@ import { AudioControls } from '../ui/AudioButton';
 import { Card } from '../ui/Card';
 import { FlatPressable } from '../ui/FlatPressable';
 import { RaisedButton } from '../ui/RaisedButton';
-import { ExerciseLayout } from './ExerciseLayout';
-import { BengaliPrompt } from './PromptCard';
-import { SwipeableCard } from './SwipeableCard';
-import type { ExerciseProps } from './types';
 
 export function FlashcardExercise(props: ExerciseProps<FlashcardQuestion>) {
   const { question, result, onSubmit, onContinue } = props;

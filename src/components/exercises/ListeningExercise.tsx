@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 
+import { ChoiceLayout } from './ChoiceLayout';
+import type { ExerciseProps } from './types';
 import type { ChoiceQuestion } from '../../domain/questions/types';
 import { SKIPPED_RESULT } from '../../domain/scoring';
 import { useAutoplay } from '../../hooks/useAutoplay';
@@ -8,8 +10,6 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { AudioControls } from '../ui/AudioButton';
 import { TextButton } from '../ui/TextButton';
-import { ChoiceLayout } from './ChoiceLayout';
-import type { ExerciseProps } from './types';
 
 export function ListeningExercise({
   onSkip,

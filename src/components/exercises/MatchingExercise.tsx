@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AnswerOption, type OptionState } from './AnswerOption';
+import { CheckButton } from './CheckButton';
+import { ExerciseLayout } from './ExerciseLayout';
+import type { ExerciseProps } from './types';
 import { gradeMatching } from '../../domain/questions/grading';
 import type { MatchingItem, MatchingQuestion } from '../../domain/questions/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -8,10 +12,6 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { autoplayTexts } from '../../stores/speech';
 import { GAP } from '../../theme';
-import { AnswerOption, type OptionState } from './AnswerOption';
-import { CheckButton } from './CheckButton';
-import { ExerciseLayout } from './ExerciseLayout';
-import type { ExerciseProps } from './types';
 
 type Side = 'bengali' | 'english';
 

@@ -1,11 +1,11 @@
+import { ChoiceLayout } from './ChoiceLayout';
+import { BengaliPrompt, EnglishPrompt } from './PromptCard';
+import type { ExerciseProps } from './types';
 import type { ChoiceQuestion } from '../../domain/questions/types';
 import { useAutoplay } from '../../hooks/useAutoplay';
 import { t } from '../../i18n';
 import { AudioControls } from '../ui/AudioButton';
 import { BengaliText, chooseHeadlineSize } from '../ui/BengaliText';
-import { ChoiceLayout } from './ChoiceLayout';
-import { BengaliPrompt, EnglishPrompt } from './PromptCard';
-import type { ExerciseProps } from './types';
 
 function buildPrompt({ subject, optionLanguage }: ChoiceQuestion) {
   switch (optionLanguage) {

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChoiceQuestion, Tile } from '../../domain/questions/types';
 import { AnswerOption, type AnswerOptionProps, type OptionState } from './AnswerOption';
+import type { ChoiceQuestion, Tile } from '../../domain/questions/types';
 
 interface NumberedOptionProps extends Omit<AnswerOptionProps, 'number' | 'onPress'> {
   index: number;

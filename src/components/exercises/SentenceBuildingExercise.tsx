@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { CheckButton } from './CheckButton';
+import { describeMeaning } from './describeMeaning';
+import { ExerciseLayout } from './ExerciseLayout';
+import { EnglishPrompt, PromptCard } from './PromptCard';
+import { TILE_HEIGHT, SentenceTile } from './SentenceTile';
+import type { ExerciseProps, Feedback } from './types';
 import { findTileMismatch, gradeSentenceBuilding } from '../../domain/questions/grading';
 import type { SentenceBuildingQuestion } from '../../domain/questions/types';
 import type { QuestionResult } from '../../domain/scoring';
 import { t } from '../../i18n';
 import { createStyles, GAP } from '../../theme';
-import { CheckButton } from './CheckButton';
-import { describeMeaning } from './describeMeaning';
-import { ExerciseLayout } from './ExerciseLayout';
-import { EnglishPrompt, PromptCard } from './PromptCard';
-import type { ExerciseProps, Feedback } from './types';
-import { TILE_HEIGHT, WordTile } from './WordTile';
 
 const TILE_GAP = 8;
 const TILES_PER_ROW = 4;
@@ -69,13 +69,13 @@ export function SentenceBuildingExercise(props: ExerciseProps<SentenceBuildingQu
         style={[styles.tiles, styles.sentence, { minHeight }]}
       >
         {placedTiles.map((tile, index) => (
-          <WordTile key={`fixed-${index}`} tile={tile} state="fixed" />
+          <SentenceTile key={`fixed-${index}`} tile={tile} state="fixed" />
         ))}
         {tileIndexes.map(tileIndex => {
           const tile = bankTiles[tileIndex];
           return (
             tile && (
-              <WordTile
+              <SentenceTile
                 key={tileIndex}
                 tile={tile}
                 state="placed"
@@ -92,7 +92,7 @@ export function SentenceBuildingExercise(props: ExerciseProps<SentenceBuildingQu
         style={[styles.tiles, styles.bank]}
       >
         {bankTiles.map((tile, tileIndex) => (
-          <WordTile
+          <SentenceTile
             key={tileIndex}
             tile={tile}
             state={tileIndexes.includes(tileIndex) ? 'vacated' : 'bank'}

@@ -8,7 +8,7 @@ import { DividedCard } from '../ui/Divider';
 import { Notice } from '../ui/Notice';
 import { RaisedButton } from '../ui/RaisedButton';
 import { ScreenBody } from '../ui/Screen';
-import { WordRow } from '../words/WordRow';
+import { WordListItem } from '../words/WordListItem';
 
 export function LessonIntroduction({ lessonId }: { lessonId: string }) {
   const dispatch = useAppDispatch();
@@ -31,7 +31,7 @@ export function LessonIntroduction({ lessonId }: { lessonId: string }) {
       </View>
       <DividedCard>
         {lesson.newWordIds.map(wordId => (
-          <WordRow key={wordId} word={course.getWord(wordId)} />
+          <WordListItem key={wordId} word={course.getWord(wordId)} />
         ))}
       </DividedCard>
       <Notice icon="bulb-outline" title={lesson.tip.title} message={lesson.tip.text} />

@@ -7,7 +7,7 @@ import { GAP } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
-import { HeaderRow } from '../ui/ScreenHeader';
+import { HeaderRow } from '../ui/StackHeader';
 
 export function PlayerHeader({ questionCount }: { questionCount: number }) {
   const navigation = useAppNavigation();

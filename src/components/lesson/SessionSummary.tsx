@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScoreStatistic } from './ScoreStatistic';
+import { SummaryActions } from './SummaryActions';
+import { SummaryEmblem } from './SummaryEmblem';
 import {
   calculateScore,
   countOutcome,
@@ -20,10 +23,7 @@ import { Notice } from '../ui/Notice';
 import { ScreenBody } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Statistic, StatisticsCard } from '../ui/Statistic';
-import { WordRow } from '../words/WordRow';
-import { ScoreStatistic } from './ScoreStatistic';
-import { SummaryActions } from './SummaryActions';
-import { SummaryEmblem } from './SummaryEmblem';
+import { WordListItem } from '../words/WordListItem';
 
 const EMBLEMS = {
   courseComplete: { icon: 'trophy', petalCount: 36 },
@@ -118,7 +118,7 @@ export function SessionSummary({ session }: { session: Session }) {
         <Section title={t(source.kind === 'lesson' ? 'summary.addedToReview' : 'summary.stillDue')}>
           <DividedCard>
             {missedWordIds.map(wordId => (
-              <WordRow key={wordId} word={course.getWord(wordId)} />
+              <WordListItem key={wordId} word={course.getWord(wordId)} />
             ))}
           </DividedCard>
         </Section>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LetterSheet } from './LetterSheet';
 import { LETTER_GROUPS, type Letter } from '../../domain/pack';
 import { useAppNavigation, useSessionLauncher } from '../../hooks/useNavigation';
 import { useCourse } from '../../hooks/useStore';
@@ -15,7 +16,6 @@ import { NoteText } from '../ui/NoteText';
 import { RaisedButton } from '../ui/RaisedButton';
 import { RaisedSurface } from '../ui/RaisedSurface';
 import { ScreenBody } from '../ui/Screen';
-import { LetterSheet } from './LetterSheet';
 
 const CELL_PADDING = 4;
 const LARGE_FONT_SCALE = 1.3;

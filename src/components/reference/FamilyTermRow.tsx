@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { NoteText } from '../ui/NoteText';
 import { RaisedButton } from '../ui/RaisedButton';
 import { Sheet } from '../ui/Sheet';
-import { WordRow } from '../words/WordRow';
+import { WordListItem } from '../words/WordListItem';
 
 const COMMUNITIES = ['hindu', 'muslim'] as const;
 
@@ -28,7 +28,7 @@ function FamilyTermSheet({ term, onDismiss }: { term: FamilyTerm; onDismiss: () 
       </View>
       <DividedCard>
         {COMMUNITIES.map(community => (
-          <WordRow
+          <WordListItem
             key={community}
             word={{
               ...term[community],

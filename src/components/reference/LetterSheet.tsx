@@ -9,7 +9,7 @@ import { RaisedButton } from '../ui/RaisedButton';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { SpokenHeadline } from '../words/WordHeadline';
-import { WordRow } from '../words/WordRow';
+import { WordListItem } from '../words/WordListItem';
 
 export function LetterSheet({ letter, onDismiss }: { letter: Letter; onDismiss: () => void }) {
   const word = useCourse().getWord(letter.wordId);
@@ -21,7 +21,7 @@ export function LetterSheet({ letter, onDismiss }: { letter: Letter; onDismiss: 
       <NoteText>{letter.hint}</NoteText>
       <Section title={t('alphabet.example')}>
         <DividedCard>
-          <WordRow word={word} />
+          <WordListItem word={word} />
         </DividedCard>
       </Section>
       <RaisedButton label={t('common.done')} tone="neutral" onPress={onDismiss} />

@@ -1,11 +1,11 @@
 import type { Phrase } from '../../domain/pack';
 import { useAppNavigation } from '../../hooks/useNavigation';
-import { WordRow } from '../words/WordRow';
+import { WordListItem } from '../words/WordListItem';
 
 export function PhraseRow({ phrase }: { phrase: Phrase }) {
   const navigation = useAppNavigation();
   return (
-    <WordRow
+    <WordListItem
       word={phrase}
       onPress={() => navigation.navigate('PhraseDetail', { phraseId: phrase.id })}
     />

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FamilyTermRow } from './FamilyTermRow';
+import { PhraseRow } from './PhraseRow';
 import type { FamilyTerm, Phrase } from '../../domain/pack';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useCourse } from '../../hooks/useStore';
@@ -12,8 +14,6 @@ import { RowList } from '../ui/RowList';
 import { ScreenBody } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { StatusMessage } from '../ui/StatusMessage';
-import { FamilyTermRow } from './FamilyTermRow';
-import { PhraseRow } from './PhraseRow';
 
 function CategoryList() {
   const course = useCourse();

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../hooks/useNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { t } from '../../i18n';
-import { LinkRow } from '../settings/SettingsRow';
+import { SettingsLink } from '../settings/SettingsRow';
 import { Alpona } from '../ui/Alpona';
 import { AppText } from '../ui/AppText';
 import { BengaliText } from '../ui/BengaliText';
 import { DividedCard } from '../ui/Divider';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
+import { StackHeader } from '../ui/StackHeader';
 
 const DOCUMENT_IDS = ['privacy', 'terms', 'licenses'] as const;
 
@@ -19,7 +19,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const packVersion = useAppSelector(state => state.pack.version);
   return (
     <Screen>
-      <ScreenHeader title={t('about.title')} />
+      <StackHeader title={t('about.title')} />
       <ScreenBody>
         <View style={styles.identity}>
           <Alpona size={124}>
@@ -38,7 +38,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
         ))}
         <DividedCard>
           {DOCUMENT_IDS.map(documentId => (
-            <LinkRow
+            <SettingsLink
               key={documentId}
               label={t(`legal.${documentId}.title`)}
               onPress={() => navigation.navigate('Document', { documentId })}

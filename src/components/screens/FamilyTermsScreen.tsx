@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 import { ChipSelector } from '../ui/ChipSelector';
 import { DividedCard } from '../ui/Divider';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { StackHeader } from '../ui/StackHeader';
 
 export function FamilyTermsScreen() {
   const [group, setGroup] = useState<FamilyTerm['group']>('close');
@@ -17,7 +17,7 @@ export function FamilyTermsScreen() {
     .filter(term => term.group === group);
   return (
     <Screen>
-      <ScreenHeader title={t('family.title')} />
+      <StackHeader title={t('family.title')} />
       <ScreenBody>
         <AppText color="foregroundSecondary">{t('family.hint')}</AppText>
         <ChipSelector

@@ -16,7 +16,7 @@ import { StreakCard } from '../course/StreakCard';
 import { UnitCard } from '../course/UnitCard';
 import { UpNextCard } from '../course/UpNextCard';
 import { Screen } from '../ui/Screen';
-import { TabHeader } from '../ui/ScreenHeader';
+import { TabHeader } from '../ui/StackHeader';
 
 /** Below this height, in units of the text size, a pinned streak card would crowd the list. */
 const MIN_PINNED_HEIGHT = 540;

@@ -16,7 +16,7 @@ import { AppText } from '../ui/AppText';
 import { FeatureRow } from '../ui/FeatureRow';
 import { RaisedButton } from '../ui/RaisedButton';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { StackHeader } from '../ui/StackHeader';
 import { TextButton } from '../ui/TextButton';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
@@ -43,7 +43,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
 
   return (
     <Screen backdrop="alpona">
-      <ScreenHeader action="close" />
+      <StackHeader action="close" />
       <ScreenBody>
         <View style={styles.pitch}>
           <View>

@@ -5,14 +5,14 @@ import { PhraseRow } from '../reference/PhraseRow';
 import { AppText } from '../ui/AppText';
 import { DividedCard } from '../ui/Divider';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { StackHeader } from '../ui/StackHeader';
 
 export function PhraseCategoryScreen({ route }: ScreenProps<'PhraseCategory'>) {
   const { categoryId } = route.params;
   const course = useCourse();
   return (
     <Screen>
-      <ScreenHeader title={course.getPhraseCategory(categoryId).title} />
+      <StackHeader title={course.getPhraseCategory(categoryId).title} />
       <ScreenBody>
         <AppText color="foregroundSecondary">{t('phrases.hint')}</AppText>
         <DividedCard>

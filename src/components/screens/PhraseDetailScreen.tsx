@@ -8,7 +8,7 @@ import { AudioControls } from '../ui/AudioButton';
 import { BengaliText } from '../ui/BengaliText';
 import { Notice } from '../ui/Notice';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { StackHeader } from '../ui/StackHeader';
 
 /** The screen area, in square points, that each character of display-size script needs. */
 const DISPLAY_AREA_PER_CHARACTER = 5200;
@@ -19,7 +19,7 @@ export function PhraseDetailScreen({ route }: ScreenProps<'PhraseDetail'>) {
   const isDisplaySize = phrase.script.length * DISPLAY_AREA_PER_CHARACTER <= width * height;
   return (
     <Screen>
-      <ScreenHeader action="close" />
+      <StackHeader action="close" />
       <ScreenBody>
         <View style={styles.phrase}>
           <BengaliText role="heading" size={isDisplaySize ? 'display' : 'large'} isCentered>

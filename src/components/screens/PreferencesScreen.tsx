@@ -12,8 +12,8 @@ import { AppText } from '../ui/AppText';
 import { BengaliText } from '../ui/BengaliText';
 import { RaisedButton } from '../ui/RaisedButton';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
+import { StackHeader } from '../ui/StackHeader';
 
 export function PreferencesScreen() {
   const dispatch = useAppDispatch();
@@ -21,7 +21,7 @@ export function PreferencesScreen() {
   const goalMinutes = useSetting('dailyGoalMinutes');
   return (
     <Screen backdrop="alpona">
-      <ScreenHeader />
+      <StackHeader />
       <ScreenBody
         footer={
           <RaisedButton

@@ -2,14 +2,14 @@ import type { WordStat } from '../../domain/records';
 import { useSelectorOutsideSession } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { selectDueStatsByDifficulty, selectRemainingReviewItems } from '../../stores/selectors';
-import { DueWordRow } from '../review/DueWordRow';
+import { DueWordListItem } from '../review/DueWordListItem';
 import { NothingDue } from '../review/NothingDue';
 import { ReviewOverview } from '../review/ReviewOverview';
 import { RowList } from '../ui/RowList';
 import { Screen } from '../ui/Screen';
-import { TabHeader } from '../ui/ScreenHeader';
+import { TabHeader } from '../ui/StackHeader';
 
-const renderStat = ({ item }: { item: WordStat }) => <DueWordRow stat={item} />;
+const renderStat = ({ item }: { item: WordStat }) => <DueWordListItem stat={item} />;
 
 export function ReviewScreen() {
   const dueStats = useSelectorOutsideSession(selectDueStatsByDifficulty);

@@ -6,13 +6,13 @@ import { AppText } from '../ui/AppText';
 import { DividedCard } from '../ui/Divider';
 import { NoteText } from '../ui/NoteText';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
+import { StackHeader } from '../ui/StackHeader';
 
 export function RomanizationGuideScreen() {
   return (
     <Screen>
-      <ScreenHeader title={t('guide.title')} />
+      <StackHeader title={t('guide.title')} />
       <ScreenBody>
         <AppText color="foregroundSecondary">{t('guide.introduction')}</AppText>
         {t('guide.sections', { returnObjects: true }).map(({ title, rows }) => (

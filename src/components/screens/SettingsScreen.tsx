@@ -5,17 +5,17 @@ import { t } from '../../i18n';
 import { ReminderSection } from '../settings/ReminderSection';
 import { ResetSection } from '../settings/ResetSection';
 import { SettingSelector } from '../settings/SettingSelector';
-import { LinkRow } from '../settings/SettingsRow';
+import { SettingsLink } from '../settings/SettingsRow';
 import { SoundSection } from '../settings/SoundSection';
 import { SubscriptionSection } from '../settings/SubscriptionSection';
 import { DividedCard } from '../ui/Divider';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { StackHeader } from '../ui/StackHeader';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   return (
     <Screen backdrop="plain">
-      <ScreenHeader title={t('settings.title')} />
+      <StackHeader title={t('settings.title')} />
       <ScreenBody>
         <SettingSelector
           name="dailyGoalMinutes"
@@ -47,7 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
         <SubscriptionSection />
         <DividedCard>
-          <LinkRow label={t('about.title')} onPress={() => navigation.navigate('About')} />
+          <SettingsLink label={t('about.title')} onPress={() => navigation.navigate('About')} />
         </DividedCard>
         <ResetSection />
       </ScreenBody>

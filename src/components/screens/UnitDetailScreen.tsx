@@ -12,7 +12,7 @@ import { BengaliText } from '../ui/BengaliText';
 import { ProgressBar } from '../ui/ProgressBar';
 import { RaisedButton } from '../ui/RaisedButton';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { StackHeader } from '../ui/StackHeader';
 
 export function UnitDetailScreen({ route, navigation }: ScreenProps<'UnitDetail'>) {
   const course = useCourse();
@@ -37,7 +37,7 @@ export function UnitDetailScreen({ route, navigation }: ScreenProps<'UnitDetail'
 
   return (
     <Screen backdrop="alpona">
-      <ScreenHeader />
+      <StackHeader />
       <ScreenBody footer={nextUnitButton}>
         <View style={styles.titles}>
           <AppText variant="label" color="accentForeground">

@@ -11,13 +11,13 @@ import { createStyles, GAP } from '../../theme';
 import { DividedCard } from '../ui/Divider';
 import { NoteText } from '../ui/NoteText';
 import { Screen, ScreenBody } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
+import { StackHeader } from '../ui/StackHeader';
 import { Sentence } from '../words/Sentence';
 import { VerbTableSection } from '../words/VerbTableSection';
 import { WordHeadline } from '../words/WordHeadline';
+import { WordListItem } from '../words/WordListItem';
 import { WordProgress } from '../words/WordProgress';
-import { WordRow } from '../words/WordRow';
 
 export function WordDetailScreen({ route }: ScreenProps<'WordDetail'>) {
   const styles = useStyles();
@@ -32,12 +32,12 @@ export function WordDetailScreen({ route }: ScreenProps<'WordDetail'>) {
 
   return (
     <Screen>
-      <ScreenHeader />
+      <StackHeader />
       <ScreenBody>
         <WordHeadline word={word} isAccessible={isAccessible} />
         {variant && (
           <DividedCard>
-            <WordRow
+            <WordListItem
               word={{
                 ...variant,
                 english: t('wordDetail.usualIn', { region: t(`regions.${variant.region}.name`) }),

@@ -6,8 +6,8 @@ import { COLUMN_STYLE } from '../../theme';
 import { AlphabetSection } from '../reference/AlphabetSection';
 import { PhrasesSection } from '../reference/PhrasesSection';
 import { Screen } from '../ui/Screen';
-import { TabHeader } from '../ui/ScreenHeader';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { SegmentSelector } from '../ui/SegmentSelector';
+import { TabHeader } from '../ui/StackHeader';
 import { DictionarySection } from '../words/DictionarySection';
 
 const SECTIONS = ['words', 'phrases', 'alphabet'] as const;
@@ -18,7 +18,7 @@ export function WordsScreen() {
     <Screen>
       <TabHeader title={t('tabs.Words')} />
       <View style={styles.sections}>
-        <SegmentedControl
+        <SegmentSelector
           label={t('words.section')}
           values={SECTIONS}
           selectedValue={section}

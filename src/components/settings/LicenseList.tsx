@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { SettingsLink } from './SettingsRow';
 import { listLicenses } from '../../content/generated/licenses';
 import { t } from '../../i18n';
 import { AppText } from '../ui/AppText';
 import { DividedCard } from '../ui/Divider';
 import { RaisedButton } from '../ui/RaisedButton';
 import { Sheet } from '../ui/Sheet';
-import { LinkRow } from './SettingsRow';
 
 export function LicenseList() {
   const licenses = listLicenses();
@@ -17,7 +17,7 @@ export function LicenseList() {
     <>
       <DividedCard>
         {licenses.map(({ name }) => (
-          <LinkRow key={name} label={name} onPress={() => setOpenName(name)} />
+          <SettingsLink key={name} label={name} onPress={() => setOpenName(name)} />
         ))}
       </DividedCard>
       {openLicense && (

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { ReminderTimeRow } from './ReminderTimeRow';
+import { SettingsToggle } from './SettingsRow';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useSetting } from '../../hooks/useStore';
 import { t } from '../../i18n';
@@ -8,8 +10,6 @@ import { ConfirmationModal } from '../ui/ConfirmationModal';
 import { DividedCard } from '../ui/Divider';
 import { AnnouncedNotice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { ReminderTimeRow } from './ReminderTimeRow';
-import { SwitchRow } from './SettingsRow';
 
 export function ReminderSection() {
   const dispatch = useAppDispatch();
@@ -26,7 +26,7 @@ export function ReminderSection() {
   return (
     <Section title={t('settings.reminder')}>
       <DividedCard>
-        <SwitchRow
+        <SettingsToggle
           label={t('settings.dailyReminder')}
           isOn={reminderOn}
           onChange={isOn => dispatch(setReminderEnabled(isOn)).then(setOutcome)}

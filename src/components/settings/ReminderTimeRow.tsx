@@ -3,9 +3,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
+import { SettingsLink } from './SettingsRow';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { LinkRow } from './SettingsRow';
 
 interface ReminderTimeRowProps {
   /** HH:mm */
@@ -22,7 +22,7 @@ export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps) {
 
   return (
     <>
-      <LinkRow
+      <SettingsLink
         label={t('settings.reminderTime')}
         value={date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}
         onPress={() => setIsPickerOpen(!isPickerOpen)}

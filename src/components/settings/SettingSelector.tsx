@@ -3,7 +3,7 @@ import { useAppDispatch, useSetting } from '../../hooks/useStore';
 import { updateSettings } from '../../stores/recordsSlice';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { SegmentSelector } from '../ui/SegmentSelector';
 
 type ChoiceSettingName = 'dailyGoalMinutes' | 'region' | 'romanizationMode' | 'theme';
 
@@ -21,7 +21,7 @@ export function SettingSelector<Name extends ChoiceSettingName>(props: SettingSe
   const dispatch = useAppDispatch();
   return (
     <Section title={title}>
-      <SegmentedControl
+      <SegmentSelector
         label={title}
         values={values}
         selectedValue={useSetting(name)}

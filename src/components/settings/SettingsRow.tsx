@@ -28,14 +28,14 @@ export function SettingsRow({ label, description, children }: SettingsRowProps) 
   );
 }
 
-interface LinkRowProps {
+interface SettingsLinkProps {
   label: string;
   value?: string;
   isBusy?: boolean;
   onPress: () => void;
 }
 
-export function LinkRow({ label, value, isBusy = false, onPress }: LinkRowProps) {
+export function SettingsLink({ label, value, isBusy = false, onPress }: SettingsLinkProps) {
   const palette = usePalette();
   return (
     <FlatPressable aria-busy={isBusy} onPress={onPress}>
@@ -51,12 +51,12 @@ export function LinkRow({ label, value, isBusy = false, onPress }: LinkRowProps)
   );
 }
 
-interface SwitchRowProps extends Omit<SettingsRowProps, 'children'> {
+interface SettingsToggleProps extends Omit<SettingsRowProps, 'children'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+export function SettingsToggle({ isOn, onChange, ...rowProps }: SettingsToggleProps) {
   const palette = usePalette();
   return (
     <SettingsRow {...rowProps}>

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { SettingsLink, SettingsToggle } from './SettingsRow';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector, useCourse } from '../../hooks/useStore';
 import { t } from '../../i18n';
@@ -7,7 +8,6 @@ import { updateSettings } from '../../stores/recordsSlice';
 import { selectSettings } from '../../stores/selectors';
 import { DividedCard } from '../ui/Divider';
 import { Section } from '../ui/Section';
-import { LinkRow, SwitchRow } from './SettingsRow';
 
 export function SoundSection() {
   const dispatch = useAppDispatch();
@@ -28,25 +28,27 @@ export function SoundSection() {
   return (
     <Section title={t('settings.sound')}>
       <DividedCard>
-        <SwitchRow
+        <SettingsToggle
           label={t('settings.soundEffects')}
           isOn={soundEffects}
           onChange={isOn => dispatch(updateSettings({ soundEffects: isOn }))}
         />
-        <SwitchRow
+        <SettingsToggle
           label={t('settings.autoplay')}
           isOn={autoplayAudio}
           onChange={isOn => dispatch(updateSettings({ autoplayAudio: isOn }))}
         />
         {hasSystemVoice && (
-          <SwitchRow
+          <SettingsToggle
             label={t('settings.systemVoice')}
             description={t('settings.systemVoiceDescription')}
             isOn={voice === 'system'}
             onChange={isOn => dispatch(updateSettings({ voice: isOn ? 'system' : 'bundled' }))}
           />
         )}
-        {hasSystemVoice && <LinkRow label={t('settings.voiceSample')} onPress={playVoiceSample} />}
+        {hasSystemVoice && (
+          <SettingsLink label={t('settings.voiceSample')} onPress={playVoiceSample} />
+        )}
       </DividedCard>
     </Section>
   );

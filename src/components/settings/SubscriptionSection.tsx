@@ -1,3 +1,4 @@
+import { SettingsLink, SettingsRow } from './SettingsRow';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { t } from '../../i18n';
@@ -7,7 +8,6 @@ import { useStoreRequests } from '../subscription/useStoreRequests';
 import { AppText } from '../ui/AppText';
 import { DividedCard } from '../ui/Divider';
 import { Section } from '../ui/Section';
-import { LinkRow, SettingsRow } from './SettingsRow';
 
 function describePaidPeriod(expiresAt: string): string {
   const date = new Date(expiresAt).toLocaleDateString(undefined, {
@@ -36,14 +36,17 @@ export function SubscriptionSection() {
           </AppText>
         </SettingsRow>
         {!isPremium && (
-          <LinkRow label={t('common.upgrade')} onPress={() => navigation.navigate('Paywall')} />
+          <SettingsLink
+            label={t('common.upgrade')}
+            onPress={() => navigation.navigate('Paywall')}
+          />
         )}
-        <LinkRow
+        <SettingsLink
           label={t('settings.restore')}
           isBusy={activeRequest === 'restore'}
           onPress={requestRestore}
         />
-        <LinkRow
+        <SettingsLink
           label={t('settings.manage')}
           isBusy={activeRequest === 'manage'}
           onPress={requestManagement}

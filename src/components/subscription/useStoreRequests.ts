@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 
+import type { StoreNoticeKind } from './StoreNotice';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
   openSubscriptionManagement,
-  purchaseProduct,
-  restorePurchases,
+  requestSubscription,
+  requestRestoration,
   type StoreOutcome,
 } from '../../stores/subscription';
-import type { StoreNoticeKind } from './StoreNotice';
 
 type RequestKind = 'purchase' | 'restore' | 'manage';
 type NoticesByOutcome = Record<StoreOutcome, StoreNoticeKind | null>;
@@ -49,10 +49,10 @@ export function useStoreRequests() {
     requestPurchase: (productId: string) =>
       runRequest(
         'purchase',
-        async () => PURCHASE_NOTICES[await dispatch(purchaseProduct(productId))],
+        async () => PURCHASE_NOTICES[await dispatch(requestSubscription(productId))],
       ),
     requestRestore: () =>
-      runRequest('restore', async () => RESTORE_NOTICES[await dispatch(restorePurchases())]),
+      runRequest('restore', async () => RESTORE_NOTICES[await dispatch(requestRestoration())]),
     requestManagement: () =>
       runRequest('manage', async () =>
         (await dispatch(openSubscriptionManagement())) ? null : 'unavailable',

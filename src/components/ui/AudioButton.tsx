@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from './AppText';
+import { FlatPressable } from './FlatPressable';
+import { Icon } from './Icon';
 import type { SpokenText } from '../../domain/pack';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { SLOW_RATE, speakText } from '../../stores/speech';
 import { createStyles, GAP, ROUND_BUTTON_STYLE } from '../../theme';
-import { AppText } from './AppText';
-import { FlatPressable } from './FlatPressable';
-import { Icon } from './Icon';
 
 interface AudioButtonProps {
   text: SpokenText;

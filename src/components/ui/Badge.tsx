@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { createStyles, FONT_FAMILIES, RADIUS, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { createStyles, FONT_FAMILIES, RADIUS, type ColorName } from '../../theme';
 
 interface BadgeProps {
   label: string;

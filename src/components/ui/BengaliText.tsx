@@ -1,5 +1,5 @@
-import { BENGALI_STYLES, type BengaliSize } from '../../theme';
 import { AppText, type AppTextProps } from './AppText';
+import { BENGALI_STYLES, type BengaliSize } from '../../theme';
 
 export const BENGALI_LANGUAGE = 'bn';
 

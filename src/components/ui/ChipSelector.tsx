@@ -1,9 +1,9 @@
 import { ScrollView } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from '../../theme';
 import { AppText } from './AppText';
 import { FlatPressable } from './FlatPressable';
-import type { SelectorProps } from './SegmentedControl';
+import type { SelectorProps } from './SegmentSelector';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from '../../theme';
 
 /** A row of chips that scrolls out to the edges of the screen's column. */
 export function ChipSelector<Value extends string | number | null>(props: SelectorProps<Value>) {

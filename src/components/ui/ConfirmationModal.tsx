@@ -1,7 +1,7 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { RaisedButton } from './RaisedButton';
 import { Sheet } from './Sheet';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface ConfirmationModalProps {
   title: string;

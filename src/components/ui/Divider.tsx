@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
 import { Card } from './Card';
+import { createStyles } from '../../theme';
 
 export function Divider() {
   return <View style={useStyles().divider} />;

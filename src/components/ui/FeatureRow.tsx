@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconName } from './Icon';
 import { RaisedSurface } from './RaisedSurface';
+import { RADIUS } from '../../theme';
 
 interface FeatureRowProps {
   icon: IconName;

@@ -1,6 +1,6 @@
-import { createStyles, ROUND_BUTTON_STYLE } from '../../theme';
 import { FlatPressable } from './FlatPressable';
 import { Icon, type IconName } from './Icon';
+import { createStyles, ROUND_BUTTON_STYLE } from '../../theme';
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 
-import { createStyles, FONT_FAMILIES } from '../../theme';
 import { AppText, type AppTextProps } from './AppText';
+import { createStyles, FONT_FAMILIES } from '../../theme';
 
 /** Renders prose in which `*asterisks*` mark romanized Bengali. */
 export function NoteText({ children, ...textProps }: AppTextProps & { children: string }) {

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { createStyles, RADIUS, usePalette, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { NoteText } from './NoteText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createStyles, RADIUS, usePalette, type ColorName } from '../../theme';
 
 const NOTICE_TONES = {
   info: {

@@ -1,9 +1,9 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS, usePalette } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { RaisedSurface, SURFACE_TONES } from './RaisedSurface';
+import { RADIUS, usePalette } from '../../theme';
 
 interface RaisedButtonProps {
   label: string;

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
+import { AppText, type AppTextProps } from './AppText';
 import { useSetting } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { createStyles } from '../../theme';
-import { AppText, type AppTextProps } from './AppText';
 
 interface RomanizationProps extends Pick<AppTextProps, 'variant' | 'color' | 'isCentered'> {
   children: ReactNode;

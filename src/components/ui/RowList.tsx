@@ -2,8 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLUMN_STYLE, SCREEN_MARGIN } from '../../theme';
 import { Divider } from './Divider';
+import { COLUMN_STYLE, SCREEN_MARGIN } from '../../theme';
 
 const FIXED_POSITION = { disabled: true };
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CornerAlpona } from './Alpona';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { COLUMN_STYLE, createStyles, GAP, SCREEN_MARGIN, usePalette } from '../../theme';
-import { CornerAlpona } from './Alpona';
 
 interface ScreenProps extends ViewProps {
   backdrop?: 'plain' | 'gradient' | 'alpona';

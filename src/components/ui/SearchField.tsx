@@ -1,9 +1,9 @@
 import { TextInput, View } from 'react-native';
 
-import { t } from '../../i18n';
-import { createStyles, FONT_FAMILIES, RADIUS, ROUND_BUTTON_STYLE, usePalette } from '../../theme';
 import { FlatPressable } from './FlatPressable';
 import { Icon } from './Icon';
+import { t } from '../../i18n';
+import { createStyles, FONT_FAMILIES, RADIUS, ROUND_BUTTON_STYLE, usePalette } from '../../theme';
 
 interface SearchFieldProps {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
 import { AppText } from './AppText';
+import { createStyles } from '../../theme';
 
 export function Section({ title, children }: { title: string; children?: ReactNode }) {
   const styles = useStyles();

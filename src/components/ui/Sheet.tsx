@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { createStyles, GAP, MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN } from '../../theme';
 import { FadeIn } from './FadeIn';
 import { useBottomPadding } from './Screen';
+import { createStyles, GAP, MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN } from '../../theme';
 
 interface SheetProps {
   onDismiss: () => void;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import type { ColorName } from '../../theme';
 
 export function StatisticsCard({ children }: { children: ReactNode }) {
   return <Card style={styles.card}>{children}</Card>;

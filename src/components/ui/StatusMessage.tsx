@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { GAP, type ColorName } from '../../theme';
 import { Alpona } from './Alpona';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ScreenBody } from './Screen';
+import { GAP, type ColorName } from '../../theme';
 
 interface StatusMessageProps {
   icon: IconName;

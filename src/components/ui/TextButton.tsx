@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
 import { FlatPressable } from './FlatPressable';
+import { MIN_TOUCH_SIZE } from '../../theme';
 
 interface TextButtonProps {
   label: string;

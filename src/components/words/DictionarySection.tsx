@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { WordListItem } from './WordListItem';
 import type { Word } from '../../domain/pack';
 import { isUnitAccessible } from '../../domain/unlocking';
 import { useAppNavigation } from '../../hooks/useNavigation';
@@ -14,7 +15,6 @@ import { RowList } from '../ui/RowList';
 import { SearchField } from '../ui/SearchField';
 import { StatusMessage } from '../ui/StatusMessage';
 import { TextButton } from '../ui/TextButton';
-import { WordRow } from './WordRow';
 
 const DictionaryRow = memo(function DictionaryRow({ word }: { word: Word }) {
   const navigation = useAppNavigation();
@@ -22,7 +22,7 @@ const DictionaryRow = memo(function DictionaryRow({ word }: { word: Word }) {
   const isAccessible = isUnitAccessible(unit, useSelectorOutsideSession(selectIsPremium));
   const variant = word.regionalVariant;
   return (
-    <WordRow
+    <WordListItem
       word={word}
       caption={
         variant &&

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 
+import { TokenMeaning } from './TokenMeaning';
 import type { Utterance } from '../../domain/questions/types';
 import { splitTokens } from '../../domain/sentences';
 import { useCourse } from '../../hooks/useStore';
@@ -11,7 +12,6 @@ import { AudioButton } from '../ui/AudioButton';
 import { BENGALI_LANGUAGE, BengaliText } from '../ui/BengaliText';
 import { FlatPressable } from '../ui/FlatPressable';
 import { Romanization } from '../ui/Romanization';
-import { TokenMeaning } from './TokenMeaning';
 
 interface SentenceProps {
   sentence: Utterance;

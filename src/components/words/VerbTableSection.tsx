@@ -10,7 +10,7 @@ import { BengaliText } from '../ui/BengaliText';
 import { ChipSelector } from '../ui/ChipSelector';
 import { DividedCard } from '../ui/Divider';
 import { Section } from '../ui/Section';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { SegmentSelector } from '../ui/SegmentSelector';
 
 const POLARITIES = ['affirmative', 'negative'] as const;
 
@@ -73,7 +73,7 @@ export function VerbTableSection({ word, table }: { word: Word; table: VerbTable
         getLabel={value => t(`verbs.tenses.${value}.name`)}
         onSelect={setTense}
       />
-      <SegmentedControl
+      <SegmentSelector
         label={t('verbs.polarity')}
         values={POLARITIES}
         selectedValue={polarity}

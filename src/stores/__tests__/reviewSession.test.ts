@@ -27,7 +27,7 @@ import {
 } from '../selectors';
 import { discardSession, submitResult } from '../sessionProgress';
 import { startReview } from '../sessionStart';
-import { checkEntitlement, purchaseProduct } from '../subscription';
+import { checkEntitlement, requestSubscription } from '../subscription';
 import { addWordToReview } from '../words';
 
 beforeEach(installFakeClock);
@@ -109,7 +109,7 @@ describe('after premium lapses', () => {
 
   test('a new subscription brings them back', async () => {
     const store = await openLapsedStore();
-    await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    await store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     expect(selectDueWordCount(store.getState())).toBe(1);
   });
 });
@@ -179,7 +179,7 @@ describe('the free cap', () => {
 
   test('is lifted by a purchase', async () => {
     const { store } = await answerItems(15);
-    await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    await store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     expect(store.dispatch(startReview('due'))).toBe('started');
   });
 

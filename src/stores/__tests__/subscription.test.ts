@@ -17,8 +17,8 @@ import {
   checkEntitlement,
   loadProducts,
   openSubscriptionManagement,
-  purchaseProduct,
-  restorePurchases,
+  requestSubscription,
+  requestRestoration,
 } from '../subscription';
 
 beforeEach(installFakeClock);
@@ -47,19 +47,19 @@ describe('a purchase', () => {
 
   test('opens unit 4 after the free units', async () => {
     const { store } = await openAtPremiumLesson(false);
-    await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    await store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     expect(store.dispatch(startLesson(PREMIUM_LESSON_ID))).toBe('started');
   });
 
   test('does not lift the lock by sequence', async () => {
     const { store } = await openTestStore();
-    await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    await store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     expect(store.dispatch(startLesson(PREMIUM_LESSON_ID))).toBe('unavailable');
   });
 
   test('is cached for the next launch', async () => {
     const { store, services } = await openTestStore();
-    await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    await store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     expect(selectIsPremium((await reopenStore(services)).getState())).toBe(true);
   });
 
@@ -71,14 +71,14 @@ describe('a purchase', () => {
   ] as const)('in the mode "%s" is "%s" and grants nothing', async (mode, expectedOutcome) => {
     const { store, services } = await openTestStore();
     services.billing.setMode(mode);
-    expect(await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly))).toBe(expectedOutcome);
+    expect(await store.dispatch(requestSubscription(PRODUCT_IDS.monthly))).toBe(expectedOutcome);
     expect(selectIsPremium(store.getState())).toBe(false);
   });
 
   test('fails when the store is silent for 10 s', async () => {
     const { store, services } = await openTestStore();
     services.billing.setMode('hang');
-    const outcome = store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    const outcome = store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     await advanceSeconds(10);
     expect(await outcome).toBe('unavailable');
   });
@@ -86,7 +86,7 @@ describe('a purchase', () => {
   test('succeeds when the sheet is confirmed after 45 s', async () => {
     const { store, services } = await openTestStore();
     jest.spyOn(services.billing, 'purchase').mockImplementation(delayReport(PREMIUM_REPORT, 45));
-    const outcome = store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    const outcome = store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     await advanceSeconds(45);
     expect(await outcome).toBe('premium');
   });
@@ -94,7 +94,7 @@ describe('a purchase', () => {
   test('that is approved later grants premium on the next check', async () => {
     const { store, services } = await openTestStore();
     services.billing.setMode('pending');
-    await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    await store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     services.billing.approvePendingPurchase();
     await store.dispatch(checkEntitlement());
     expect(selectIsPremium(store.getState())).toBe(true);
@@ -122,7 +122,7 @@ describe('the silent check', () => {
     jest.spyOn(services.billing, 'restore').mockImplementation(delayReport(FREE_REPORT, 3));
     void store.dispatch(checkEntitlement());
     await advanceSeconds(2);
-    await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    await store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     await advanceSeconds(1);
     expect(selectIsPremium(store.getState())).toBe(true);
   });
@@ -152,19 +152,19 @@ describe('the silent check', () => {
 describe('Restore', () => {
   test('allows the sign-in prompt', async () => {
     const { store, services } = await openTestStore();
-    await store.dispatch(restorePurchases());
+    await store.dispatch(requestRestoration());
     expect(services.billing.signInPromptCount).toBe(1);
   });
 
   test('finds a purchase after a reinstall', async () => {
     const { store, services } = await openTestStore({ history: null });
     services.billing.grantSubscription(PRODUCT_IDS.yearly);
-    expect(await store.dispatch(restorePurchases())).toBe('premium');
+    expect(await store.dispatch(requestRestoration())).toBe('premium');
   });
 
   test('with nothing to restore is not an error', async () => {
     const { store } = await openTestStore();
-    expect(await store.dispatch(restorePurchases())).toBe('inactive');
+    expect(await store.dispatch(requestRestoration())).toBe('inactive');
   });
 });
 
@@ -199,7 +199,7 @@ describe('expiry', () => {
   ])('on 10 January, offline on January %i, gives "%s"', async (day, expectedResult) => {
     jest.setSystemTime(new Date(2026, 11, 10, 12));
     const { store, services } = await openAtPremiumLesson(false);
-    await store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    await store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     services.billing.setMode('fail');
     jest.setSystemTime(new Date(2027, 0, day, 12));
     await store.dispatch(checkEntitlement());

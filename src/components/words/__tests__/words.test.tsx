@@ -1,7 +1,6 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { LIGHT_PALETTE } from '../../../theme';
 import {
   getButton,
   openTab,
@@ -20,6 +19,7 @@ import {
 } from '../../../test-utils/courseFixtures';
 import { type AppOptions } from '../../../test-utils/fakeServices';
 import { renderApp } from '../../../test-utils/renderApp';
+import { LIGHT_PALETTE } from '../../../theme';
 import { VerbTableSection } from '../VerbTableSection';
 
 const water = course.getWord('pani');

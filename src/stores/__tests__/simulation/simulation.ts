@@ -23,7 +23,7 @@ import { resetProgress, updateSettings } from '../../recordsSlice';
 import { selectIsSessionRunning, selectToday } from '../../selectors';
 import { discardSession, finishIntroduction } from '../../sessionProgress';
 import { startLesson, startReview } from '../../sessionStart';
-import { purchaseProduct } from '../../subscription';
+import { requestSubscription } from '../../subscription';
 import { Model, SNAPSHOT_KEYS, toSnapshot } from './model';
 
 const DAY_SECONDS = 86_400;
@@ -203,7 +203,7 @@ export async function createSimulation(seed: number) {
   async function purchaseSubscription() {
     const mode = billing.getMode();
     const isSubscribed = subscriptionExpiry > Date.now();
-    void store.dispatch(purchaseProduct(PRODUCT_IDS.monthly));
+    void store.dispatch(requestSubscription(PRODUCT_IDS.monthly));
     if (!isSubscribed && (mode === 'cancel' || mode === 'pending')) return;
     if (!isSubscribed && mode === 'succeed')
       subscriptionExpiry = addMonths(Date.now(), 1).getTime();

@@ -12,7 +12,7 @@ import { Romanization } from '../ui/Romanization';
 /** With less room than this for the text, the accessory wraps below it. */
 const MIN_TEXT_WIDTH = 120;
 
-interface WordRowProps {
+interface WordListItemProps {
   word: Utterance;
   /** Replaces the word's English. May mark romanization with asterisks. */
   caption?: string;
@@ -20,7 +20,7 @@ interface WordRowProps {
   onPress?: () => void;
 }
 
-export function WordRow({ word, caption, accessory, onPress }: WordRowProps) {
+export function WordListItem({ word, caption, accessory, onPress }: WordListItemProps) {
   const { fontScale } = useWindowDimensions();
   const content = (
     <>

@@ -10,7 +10,7 @@ import { FeatureRow } from '../ui/FeatureRow';
 import { RaisedButton } from '../ui/RaisedButton';
 import { Screen, ScreenBody } from '../ui/Screen';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const lessonCount = useCourse().lessons.length;
   const size = Math.min(240, useWindowDimensions().height * 0.55 - 205);
   return (

@@ -3,14 +3,14 @@ import { useAppNavigation } from '../../hooks/useNavigation';
 import { useCourse } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { AppText } from '../ui/AppText';
-import { WordRow } from '../words/WordRow';
+import { WordListItem } from '../words/WordListItem';
 
-export function DueWordRow({ stat }: { stat: WordStat }) {
+export function DueWordListItem({ stat }: { stat: WordStat }) {
   const { wordId, wrong, seen } = stat;
   const navigation = useAppNavigation();
   const neverMissedLabel = t(seen === 0 ? 'review.added' : 'review.neverMissed');
   return (
-    <WordRow
+    <WordListItem
       word={useCourse().getWord(wordId)}
       accessory={
         <AppText variant="caption" color={wrong > 0 ? 'error' : 'foregroundSecondary'}>

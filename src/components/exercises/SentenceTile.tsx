@@ -6,7 +6,7 @@ import { BENGALI_LANGUAGE, BengaliText } from '../ui/BengaliText';
 import { RaisedSurface } from '../ui/RaisedSurface';
 import { Romanization } from '../ui/Romanization';
 
-interface WordTileProps {
+interface SentenceTileProps {
   tile: Tile;
   /** `fixed` is placed in advance; `vacated` keeps the bank's layout after its tile has left. */
   state: 'bank' | 'placed' | 'fixed' | 'vacated';
@@ -14,7 +14,7 @@ interface WordTileProps {
   onPress?: () => void;
 }
 
-export function WordTile({ tile, state, hint, onPress }: WordTileProps) {
+export function SentenceTile({ tile, state, hint, onPress }: SentenceTileProps) {
   const styles = useStyles();
   const isVacated = state === 'vacated';
   return (

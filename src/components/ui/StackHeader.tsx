@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { t } from '../../i18n';
 import { COLUMN_STYLE, GAP, MIN_TOUCH_SIZE } from '../../theme';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 
 export function HeaderRow({ children }: { children: ReactNode }) {
   return <View style={styles.row}>{children}</View>;
 }
 
-interface ScreenHeaderProps {
+interface StackHeaderProps {
   title?: string;
   action?: 'back' | 'close';
 }
 
-export function ScreenHeader({ title, action = 'back' }: ScreenHeaderProps) {
+export function StackHeader({ title, action = 'back' }: StackHeaderProps) {
   const navigation = useAppNavigation();
   return (
     <HeaderRow>

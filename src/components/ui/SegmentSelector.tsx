@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
 import { AppText } from './AppText';
 import { FlatPressable } from './FlatPressable';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
 
 export interface SelectorProps<Value> {
   /** Names the group for screen readers. */
@@ -13,7 +13,7 @@ export interface SelectorProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string | number>(props: SelectorProps<Value>) {
+export function SegmentSelector<Value extends string | number>(props: SelectorProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.track}>
