@@ -36,6 +36,7 @@ export function TabNavigator() {
         tabBarActiveTintColor: palette.foreground,
         tabBarInactiveTintColor: palette.foregroundSecondary,
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,

@@ -28,7 +28,7 @@ const APPEARANCES = {
   skipped: {
     icon: 'volume-mute',
     color: 'accentForeground',
-    background: 'accentContainer',
+    background: 'cardBackground',
     tone: 'accent',
   },
 } as const;

@@ -91,9 +91,11 @@ export function FlashcardExercise(props: ExerciseProps<FlashcardQuestion>) {
           {isBengaliShown && <AudioControls text={subject} />}
         </Card>
       </SwipeableCard>
-      <AppText variant="caption" color="foregroundSecondary" isCentered>
-        {t(isRevealed ? 'exercises.flashcard.swipeHint' : 'exercises.flashcard.flipHint')}
-      </AppText>
+      {!result && (
+        <AppText variant="caption" color="foregroundSecondary" isCentered>
+          {t(isRevealed ? 'exercises.flashcard.swipeHint' : 'exercises.flashcard.flipHint')}
+        </AppText>
+      )}
     </ExerciseLayout>
   );
 }
