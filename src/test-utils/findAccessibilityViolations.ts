@@ -58,7 +58,9 @@ function isOnGradient({ type, parent }: Element): boolean {
 /** Text on a gradient is checked by the palette's contrast test. */
 function checkContrast(element: Element): string[] {
   const text = getOwnText(element);
-  if (text === '' || isOnGradient(element)) return [];
+  if (text === '') return [];
+  if (String(element.type) !== 'Text') return [`"${text}" is outside Text, an error on a phone`];
+  if (isOnGradient(element)) return [];
   const color = findInheritedValue(element, host => getStyle(host).color)!;
   const background = findInheritedValue(element, host => {
     const { backgroundColor } = getStyle(host);

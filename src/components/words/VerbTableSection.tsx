@@ -17,7 +17,6 @@ const POLARITIES = ['affirmative', 'negative'] as const;
 function FormText({ form }: { form: BengaliString }) {
   return (
     <>
-      {' '}
       <BengaliText>{form.script}</BengaliText>
       <AppText variant="romanization" color="accentForeground">
         {form.romanization}
@@ -52,7 +51,7 @@ function VerbRow({
             </AppText>
             <FormText form={alternative} />
           </>
-        )}{' '}
+        )}
       </View>
     </View>
   );
