@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Animated } from 'react-native';
+import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useIsMotionReduced, useTimedValue } from '../../hooks/useMotion';
@@ -43,7 +43,10 @@ export function SwipeableCard({ isFlipping, isSwipeable, onSwipe, children }: Sw
   ];
   return (
     <GestureDetector gesture={swipe}>
-      <Animated.View style={{ transform }}>{children}</Animated.View>
+      {/* The touch area stays whole while the card is edge-on. */}
+      <View collapsable={false}>
+        <Animated.View style={{ transform }}>{children}</Animated.View>
+      </View>
     </GestureDetector>
   );
 }
