@@ -1,9 +1,9 @@
 /** The content build's interface to audio. Needs neither espeak-ng nor ffmpeg. */
 import { createHash } from 'node:crypto';
-import fs from 'node:fs';
 import path from 'node:path';
 
 import type { BengaliString } from '../../src/domain/pack';
+import { writeIfChanged } from '../writeIfChanged';
 import { listClipFiles } from './clipFiles';
 import { buildInventory } from './inventory';
 import { type AudioPaths, PROJECT_AUDIO_PATHS } from './paths';
@@ -62,7 +62,7 @@ export function findClipErrors(clips: Clip[], paths: AudioPaths = PROJECT_AUDIO_
   ];
 }
 
-/** Writes the module that bundles the clips. An unchanged file is left alone for Metro's cache. */
+/** Writes the module that bundles the clips. */
 export function writeClipMap(clips: Clip[], paths: AudioPaths = PROJECT_AUDIO_PATHS): void {
   const { audioDirectory, clipMapPath } = paths;
   const usedFiles = new Set(clips.map(clip => clip.audioFile));
@@ -78,7 +78,5 @@ export function writeClipMap(clips: Clip[], paths: AudioPaths = PROJECT_AUDIO_PA
     '};\n',
   ].join('\n');
 
-  if (fs.existsSync(clipMapPath) && fs.readFileSync(clipMapPath, 'utf8') === source) return;
-  fs.mkdirSync(path.dirname(clipMapPath), { recursive: true });
-  fs.writeFileSync(clipMapPath, source);
+  writeIfChanged(clipMapPath, source);
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 
 import { SCENARIOS } from '../../../dev/scenarios';
-import type { ExerciseType } from '../../domain/pack';
+import { EXERCISE_TYPES } from '../../domain/pack';
 import {
   answerQuestion,
   finishQuestion,
@@ -23,16 +23,6 @@ const phrase = course.listCategoryPhrases(category.id)[0]!;
 const familyTerm = course.listFamilyTerms().find(term => term.group === 'close')!;
 const vowel = course.listGroupLetters('vowel')[0]!;
 const flashcard = findExercise('flashcard');
-
-const EXERCISE_TYPES: ExerciseType[] = [
-  'flashcard',
-  'multipleChoice',
-  'listening',
-  'sentenceBuilding',
-  'fillBlank',
-  'matching',
-  'dialogue',
-];
 
 /** Each route starts on Learn: an action, then the buttons to press. */
 const ROUTES: [string, () => Promise<void>, string[]][] = [
