@@ -1,4 +1,5 @@
 import {
+  getOtherRegion,
   type BengaliString,
   type Region,
   REGIONS,
@@ -8,7 +9,6 @@ import {
 import type { CompileContext } from './context';
 import { isUsedInRegion, splitLastToken } from './lexicon/Lexicon';
 import { getHeadword } from './lexicon/Syllabus';
-import { getOtherRegion } from './regions';
 import { containsWord } from './sentences/containsWord';
 import type { WordSource } from './source/types';
 

@@ -16,10 +16,6 @@ export function requireRegions<Value>(
   return bangladesh && westBengal ? { bangladesh, westBengal } : undefined;
 }
 
-export function getOtherRegion(region: Region): Region {
-  return region === 'bangladesh' ? 'westBengal' : 'bangladesh';
-}
-
 /** Replaces each `<Bangladesh|West Bengal>` with the side of `region`. */
 export function selectRegionText(text: string, region: Region): string {
   return text

@@ -1,4 +1,4 @@
-import type { Exercise, Pack, Region } from '../domain/pack';
+import { getOtherRegion, type Exercise, type Pack, type Region } from '../domain/pack';
 import { memoize } from './memoize';
 
 interface Regional {
@@ -11,13 +11,12 @@ function resolveEntry<Entry extends Regional>(entry: Entry, region: Region): Ent
 
   const { regionalVariant, ...baseFields } = entry;
   const { region: variantRegion, ...variantFields } = regionalVariant;
-  const otherRegion = variantRegion === 'bangladesh' ? 'westBengal' : 'bangladesh';
   return {
     ...entry,
     // The only optional regional field; the base form's table must not carry over.
     verbTableId: undefined,
     ...variantFields,
-    regionalVariant: { ...baseFields, region: otherRegion },
+    regionalVariant: { ...baseFields, region: getOtherRegion(variantRegion) },
   };
 }
 

@@ -1,7 +1,6 @@
-import { REGIONS } from '../../../src/domain/pack';
+import { getOtherRegion, REGIONS } from '../../../src/domain/pack';
 import { describeInflection } from '../lexicon/describeInflection';
 import { getHeadword, type Syllabus } from '../lexicon/Syllabus';
-import { getOtherRegion } from '../regions';
 import type { CompiledToken, Sentence, SentenceText } from '../sentences/SentenceCompiler';
 import type { WordSource } from '../source/types';
 import type { ExerciseContext } from './gradedContent';

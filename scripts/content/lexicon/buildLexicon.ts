@@ -1,7 +1,11 @@
-import type { BengaliString, Region, Word } from '../../../src/domain/pack';
+import {
+  getOtherRegion,
+  type BengaliString,
+  type Region,
+  type Word,
+} from '../../../src/domain/pack';
 import type { ReportError, SourceLocation } from '../errors';
 import { type createMorphology, inflectNominal } from '../morphology';
-import { getOtherRegion } from '../regions';
 import type { CourseSource, FormSource } from '../source/types';
 import { deriveReadings, Lexicon, type Reading } from './Lexicon';
 

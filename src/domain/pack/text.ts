@@ -4,6 +4,10 @@ export const REGIONS = ['bangladesh', 'westBengal'] as const;
 export const RegionSchema = v.picklist(REGIONS);
 export type Region = v.InferOutput<typeof RegionSchema>;
 
+export function getOtherRegion(region: Region): Region {
+  return region === 'bangladesh' ? 'westBengal' : 'bangladesh';
+}
+
 export const IdSchema = v.pipe(v.string(), v.nonEmpty());
 
 /** `script` and `romanization` have the same number of space-separated tokens. */
